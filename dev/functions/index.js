@@ -29,5 +29,6 @@ export const {
   saveImportedBookings,
   readTicket,
   inboundMail,
+  settleInboxItems,
   refreshFlightStatus,
 } = createFunctions(createDevContext(initializeApp()));
