@@ -33,9 +33,8 @@ function markTripDeleted(firestore, { tripId, userId }) {
   });
 }
 
-/** The trip and the organizer's membership go last, so that an interrupted call can be repeated. */
-export async function deleteTrip({ firestore }, { userId, tripId }) {
-  if (!(await markTripDeleted(firestore, { tripId, userId }))) return;
+/** The trip and the organizer's membership go last, so that an interrupted run can be repeated. */
+async function purgeTrip(firestore, { tripId, userId }) {
   const tripReference = firestore.doc(`trips/${tripId}`);
   const queries = [
     ...TRIP_COLLECTIONS.map((name) => firestore.collection(name)),
@@ -48,4 +47,16 @@ export async function deleteTrip({ firestore }, { userId, tripId }) {
     .delete(getMembershipReference(firestore, { tripId, userId }))
     .delete(tripReference)
     .commit();
+}
+
+export async function deleteTrip({ firestore }, organizer) {
+  if (await markTripDeleted(firestore, organizer)) await purgeTrip(firestore, organizer);
+}
+
+/** Finishes interrupted deletions. The app hides a marked trip, so its organizer cannot retry. */
+export async function purgeDeletedTrips({ firestore }) {
+  const trips = await firestore.collection('trips').where('deletedAt', '<=', new Date()).get();
+  for (const trip of trips.docs) {
+    await purgeTrip(firestore, { tripId: trip.id, userId: trip.get('ownerId') });
+  }
 }

@@ -1,11 +1,12 @@
 import { onRequest } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../domain/fieldSchemas.js';
 import { tripSchema } from '../../domain/tripSchema.js';
 import { CASCADE_OPTIONS } from '../common/bulkWrites.js';
 import { defineCallable } from '../common/callable.js';
 import { createTrip } from './createTrip.js';
-import { deleteTrip } from './deleteTrip.js';
+import { deleteTrip, purgeDeletedTrips } from './deleteTrip.js';
 import { deleteWishItem } from './deleteWishItem.js';
 import { getInvitePreview, resetInviteToken } from './invites.js';
 import { joinTrip, leaveTrip, removeMember } from './members.js';
@@ -22,6 +23,9 @@ export function createTripFunctions(context) {
   return {
     createTrip: defineCallable(creationInput, (input) => createTrip(context, input)),
     deleteTrip: defineCallable(tripInput, (input) => deleteTrip(context, input), CASCADE_OPTIONS),
+    purgeDeletedTrips: onSchedule({ schedule: 'every 60 minutes', ...CASCADE_OPTIONS }, () =>
+      purgeDeletedTrips(context),
+    ),
     getInvitePreview: defineCallable(inviteInput, (input) => getInvitePreview(context, input)),
     joinTrip: defineCallable(inviteInput, (input) => joinTrip(context, input)),
     resetInviteToken: defineCallable(tripInput, (input) => resetInviteToken(context, input)),
