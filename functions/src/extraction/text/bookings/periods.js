@@ -1,0 +1,123 @@
+// Stays and rentals have a start and an end, each under its own label. A section is the text that
+// such a label governs.
+import { listBookingTokens } from '../entities/annotatePage.js';
+import { findAlignedCell, findKind, isLabelCell } from '../page/labels.js';
+import { getCellSpan, listSpanWords, listWithin } from '../page/spans.js';
+
+const MAX_SECTION_LINE_COUNT = 7;
+const MAX_HEADING_WORD_COUNT = 5;
+const MAX_SENTENCE_DISTANCE = 60;
+// Shorter labels, such as the German "ab" and "an", are prepositions too.
+const MIN_LABEL_LENGTH = 3;
+
+/** Returns each occurrence of a label of `kinds` that heads a value, as a span. */
+function listMarkers(cells, kinds) {
+  return cells.flatMap((cell) =>
+    cell.labels
+      .filter(({ key, values }) => findKind(values, kinds) && key.length >= MIN_LABEL_LENGTH)
+      .map((label) => ({
+        cell,
+        start: label.start,
+        end: label.end,
+        kind: findKind(label.values, kinds),
+      }))
+      .filter((marker) => {
+        const isHeading = cell.words.length <= MAX_HEADING_WORD_COUNT || isLabelCell(cell);
+        const startsCell = listSpanWords({ cell, start: 0, end: marker.start }).length <= 1;
+        const isFollowed = cell.tokens.some(
+          ({ start }) => start >= marker.end && start - marker.end <= MAX_SENTENCE_DISTANCE,
+        );
+        const hasColon = cell.text.slice(marker.end, marker.end + 20).includes(':');
+        return !cell.isSuperseded && (isHeading || isFollowed || (startsCell && hasColon));
+      }),
+  );
+}
+
+function listSectionSpans(marker, rivals) {
+  const { cell } = marker;
+  const hasRival = (other) => rivals.some((rival) => rival.cell === other);
+  const nextRival = rivals.find((rival) => rival.cell === cell && rival.start > marker.start);
+  const spans = [{ cell, start: marker.end, end: nextRival?.start ?? cell.text.length }];
+  if (nextRival) return spans;
+
+  const isColumn =
+    cell.line.isHeader || cell.line.cells.some((other) => other !== cell && hasRival(other));
+  const addUntilRival = (other) => {
+    const rival = rivals.find((candidate) => candidate.cell === other);
+    spans.push({ cell: other, start: 0, end: rival?.start ?? other.text.length });
+    return Boolean(rival);
+  };
+  for (let other = cell.right; other && !(isColumn && isLabelCell(other)); other = other.right) {
+    if (addUntilRival(other)) break;
+  }
+  let { line } = cell;
+  for (let count = 0; count < MAX_SECTION_LINE_COUNT && line.next; count += 1) {
+    line = line.next;
+    // In a table with a label in front of each row, the columns are counted from the right.
+    const isRowLabelled =
+      line.cells.length === cell.line.cells.length + 1 && isLabelCell(line.cells[0]);
+    const columnCell = isRowLabelled
+      ? line.cells[cell.line.cells.indexOf(cell) + 1]
+      : findAlignedCell(cell, line);
+    if ((isColumn ? [columnCell].filter(Boolean) : line.cells).some(addUntilRival)) break;
+  }
+  return spans;
+}
+
+function createSection(marker, rivals, usedTokens) {
+  const spans = listSectionSpans(marker, rivals);
+  const listValues = (kind) =>
+    spans
+      .flatMap((span) => listWithin(listBookingTokens([span.cell], kind), span))
+      .filter((token) => !usedTokens.has(token));
+  return { marker, spans, dates: listValues('date'), times: listValues('time') };
+}
+
+/** Returns `{ starts, ends }`: the sections under labels of `startKinds` and of `endKinds`. */
+export function listSections(page, startKinds, endKinds, usedTokens) {
+  const startMarkers = listMarkers(page.cells, startKinds);
+  const endMarkers = listMarkers(page.cells, endKinds);
+  return {
+    starts: startMarkers.map((marker) => createSection(marker, endMarkers, usedTokens)),
+    ends: endMarkers.map((marker) => createSection(marker, startMarkers, usedTokens)),
+  };
+}
+
+/** Pairs each dated start with the next dated end, once for each distinct pair of dates. */
+export function pairSections({ starts, ends }, isValidPeriod) {
+  const getLinesToDate = ({ marker, dates }) => dates[0].cell.line.index - marker.cell.line.index;
+  const periods = new Map();
+  for (const start of starts.filter(({ dates }) => dates.length > 0)) {
+    const end = ends.find(
+      ({ marker, dates }) =>
+        dates.length > 0 &&
+        dates[0] !== start.dates[0] &&
+        marker.cell.index >= start.marker.cell.index &&
+        isValidPeriod(start.dates[0].value, dates[0].value),
+    );
+    if (!end) continue;
+    // Of several starts for one end, the one nearest to its date is the real label.
+    const key = end.dates[0].value;
+    const isBetter =
+      !periods.has(key) || getLinesToDate(start) + 1 < getLinesToDate(periods.get(key).start);
+    if (isBetter) periods.set(key, { start, end });
+  }
+  return [...periods.values()];
+}
+
+/** Returns the pairs of dates that are printed as a range, in one cell or in neighbouring ones. */
+export function listDateRanges(page, usedTokens, isValidPeriod) {
+  const dates = listBookingTokens([...page.cells, page.subject], 'date').filter(
+    (d) => !usedTokens.has(d),
+  );
+  return dates
+    .slice(1)
+    .map((end, index) => [dates[index], end])
+    .filter(([start, end]) => {
+      const lineGap = end.cell.line.index - start.cell.line.index;
+      return lineGap >= 0 && lineGap <= 4 && isValidPeriod(start.value, end.value);
+    })
+    .sort(
+      (first, second) => (first[0].cell !== first[1].cell) - (second[0].cell !== second[1].cell),
+    );
+}

@@ -1,0 +1,141 @@
+import { getDaysBetween } from '../../../../domain/time.js';
+import { isAddressCell } from '../entities/addresses.js';
+import { isProperName } from '../entities/properNames.js';
+import {
+  isLabelCell,
+  isPreposition,
+  listAdjacentKinds,
+  listFieldValues,
+  splitAtColon,
+} from '../page/labels.js';
+import { getSpanText, listWithin, subtractSpans, trimSpan } from '../page/spans.js';
+import { countPageTopic, getLineRange, getTopicScore } from '../page/topics.js';
+import { RENTAL_COMPANIES } from '../vocabulary/topics.js';
+import { createNameFinder } from './businessNames.js';
+import { listDoubtfulFields } from './legDetails.js';
+import { listSections, pairSections } from './periods.js';
+
+const MAX_RENTAL_DAY_COUNT = 120;
+const MAX_PLACE_WORD_COUNT = 16;
+const OTHER_KINDS = [
+  'traveler',
+  'name',
+  'reference',
+  'company',
+  'other',
+  'unrelatedTime',
+  'flight',
+];
+// Example: "Same as pick-up" or "wie Abholung".
+const SAME_PLACE =
+  /^(?:same|wie|gleiche|identique|meme|mism[ao]|mesm[ao]|stess[ao]|idem|zelfde|dezelfde)\b/;
+// Example: "Golf or similar".
+const VEHICLE = /\b(?:similar|similaire|simile|ahnlich|vergelijkbaar)\b/;
+
+const findCompany = createNameFinder(RENTAL_COMPANIES);
+
+function isValidRental(pickupDate, dropoffDate) {
+  const dayCount = getDaysBetween(pickupDate, dropoffDate);
+  return dayCount >= 0 && dayCount <= MAX_RENTAL_DAY_COUNT;
+}
+
+/** Removes "Location:" or "at" before a place, and "on" after it. */
+function stripLabels(span) {
+  const field = splitAtColon(span.cell);
+  let result =
+    field && field.value.start > span.start
+      ? trimSpan({ ...span, start: Math.min(span.end, field.value.start) })
+      : span;
+  for (const label of listWithin(span.cell.labels, result)) {
+    const isInSentence = result.start > 0;
+    if (label.start !== result.start || !isPreposition(label) || !isInSentence) break;
+    result = trimSpan({ ...result, start: label.end });
+  }
+  for (const label of listWithin(span.cell.labels, result).reverse()) {
+    if (label.end !== result.end || !isPreposition(label)) break;
+    result = trimSpan({ ...result, end: label.start });
+  }
+  return result;
+}
+
+/** Returns the spans of `section` that could name a place, in order. */
+function listPlaces(section) {
+  return section.spans
+    .filter(({ cell }) => !isLabelCell(cell) && !VEHICLE.test(cell.folded))
+    .flatMap((span) =>
+      subtractSpans(
+        span,
+        listWithin(span.cell.tokens, span).filter(({ kind }) => kind !== 'number'),
+      ),
+    )
+    .map(stripLabels)
+    .filter((span) => {
+      const kinds = listAdjacentKinds(span);
+      const isOtherField =
+        !kinds.includes('location') && OTHER_KINDS.some((kind) => kinds.includes(kind));
+      return !isOtherField && isProperName(span, MAX_PLACE_WORD_COUNT);
+    });
+}
+
+/** A section labelled as a location wins over the one that holds the date. */
+function findPlace(sections, datedSection) {
+  const isLocationLabel = ({ marker }) => {
+    const kinds = isLabelCell(marker.cell)
+      ? marker.cell.labelKinds
+      : splitAtColon(marker.cell)?.kinds;
+    const isCompound = /(?:ort|station|locatie)$/.test(
+      marker.cell.folded.slice(marker.start, marker.end),
+    );
+    return isCompound || kinds?.includes('location') || kinds?.includes('address');
+  };
+  const places = [...sections.filter(isLocationLabel), datedSection].flatMap(listPlaces);
+  const [place] = places;
+  const address = places.find(({ cell }) => isAddressCell(cell));
+  const distance = place && place.cell.line.index - datedSection.marker.cell.line.index;
+  return {
+    name: place && getSpanText(place),
+    hints: [address, ...places.slice(1, 3)].filter(Boolean).map(getSpanText),
+    isDoubtful: !sections.some(isLocationLabel) && distance > 4,
+    isSame: place && SAME_PLACE.test(place.cell.folded.slice(place.start)),
+  };
+}
+
+function readMoment(section, sections) {
+  const time = section.times[0] ?? sections.flatMap(({ times }) => times)[0];
+  return { date: section.dates[0].value, time: time?.value };
+}
+
+/** Returns the car rentals of `page` as `{ type, range, tokens, ...draft fields }`. */
+export function readRentals(page, usedTokens) {
+  const company = findCompany([page.sender, page.subject]);
+  if (countPageTopic(page, 'car') === 0 && !company) return [];
+  const sections = listSections(page, ['pickup'], ['dropoff', 'return'], usedTokens);
+  const [labelledCompany] = listFieldValues(page.cells, (kinds) => kinds.includes('company'));
+  return pairSections(sections, isValidRental).flatMap(({ start, end }) => {
+    const range = getLineRange([start.marker, end.marker, end.dates[0]]);
+    const carScore = getTopicScore(page, range, 'car') + (company ? 6 : 0);
+    if (carScore < getTopicScore(page, range, 'unsupported')) return [];
+    const pickup = findPlace(sections.starts, start);
+    const dropoff = findPlace(sections.ends, end);
+    return {
+      type: 'car',
+      range,
+      tokens: [start.dates[0], start.times[0], end.dates[0], end.times[0]].filter(Boolean),
+      start: readMoment(start, sections.starts),
+      end: readMoment(end, sections.ends),
+      details: {
+        company: labelledCompany
+          ? getSpanText(labelledCompany)
+          : (company ?? findCompany(page.cells)),
+        pickupPlace: pickup.name,
+        dropoffPlace: dropoff.isSame ? pickup.name : dropoff.name,
+      },
+      locationHints: pickup.hints,
+      doubtfulFields: listDoubtfulFields({
+        startAt: start.dates[0].isDoubtful,
+        endAt: end.dates[0].isDoubtful,
+        pickupPlace: pickup.isDoubtful,
+      }),
+    };
+  });
+}

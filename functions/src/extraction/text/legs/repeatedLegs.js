@@ -1,0 +1,73 @@
+// Mails repeat their itinerary: as a summary of a whole direction, in a headline, or once for each
+// traveler.
+
+function isSamePlace(mode, first, second) {
+  return Boolean(first && second && mode.mergePlace(first, second));
+}
+
+function isSameDeparture(mode, leg, other) {
+  const isSameDay = leg.start.date === other.start.date || !leg.startDate || !other.startDate;
+  const isSameNumber = leg.number && leg.number.value === other.number?.value;
+  if (!leg.departure || !leg.origin || !leg.destination) return isSameNumber && isSameDay;
+  const isSameOrigin = isSamePlace(mode, leg.origin, other.origin);
+  return isSameDay && leg.start.time === other.start.time && (isSameOrigin || isSameNumber);
+}
+
+/** True when `leg` runs from the start of one other leg to the end of another. */
+function isSummary(mode, leg, legs) {
+  const others = legs.filter((other) => other !== leg);
+  const first = others.find(
+    (other) =>
+      isSameDeparture(mode, leg, other) && !isSamePlace(mode, leg.destination, other.destination),
+  );
+  const last = others.find(
+    (other) =>
+      isSamePlace(mode, leg.destination, other.destination) &&
+      !isSamePlace(mode, leg.origin, other.origin) &&
+      (!leg.end.time || leg.end.time === other.end.time),
+  );
+  return Boolean(first && last);
+}
+
+/** Keeps the best reading of each departure. Its `copies` are itself and its repetitions. */
+export function mergeRepeatedLegs(legs, mode) {
+  const kept = [];
+  const ranked = legs
+    .filter((leg) => !isSummary(mode, leg, legs))
+    .toSorted((first, second) => second.score - first.score);
+  for (const leg of ranked) {
+    const original = kept.find((other) => isSameDeparture(mode, leg, other));
+    if (original) {
+      original.copies.push(leg);
+      original.number ??= leg.number;
+    } else {
+      leg.copies = [leg];
+      kept.push(leg);
+    }
+  }
+  return legs.filter((leg) => kept.includes(leg));
+}
+
+/**
+ * Returns the index of the leg that the value at `span` belongs to: the leg whose number or route
+ * its line repeats, or else the last leg that starts above it. -1 means that it is above them all.
+ */
+export function findOwnerIndex(legs, span) {
+  const { line } = span.cell;
+  const numbers = line.cells.flatMap((cell) => cell.tokens).filter(({ kind }) => kind === 'number');
+  const numberedIndexes = legs.flatMap((leg, index) =>
+    numbers.some(({ flight, train }) =>
+      [flight, train].some((n) => n && n.value === leg.number?.value),
+    )
+      ? [index]
+      : [],
+  );
+  if (numberedIndexes.length === 1) return numberedIndexes[0];
+  const getStartAbove = (leg) =>
+    Math.max(
+      ...leg.copies.map(({ range }) => (range.firstLine <= line.index ? range.firstLine : -1)),
+    );
+  const starts = legs.map(getStartAbove);
+  const lastStart = Math.max(...starts);
+  return lastStart < 0 ? -1 : starts.lastIndexOf(lastStart);
+}

@@ -1,0 +1,73 @@
+// Chooses the origin and the destination among the places that one leg mentions.
+
+const MAX_PLACE_WEIGHT = 3;
+
+/** Groups the mentions of one place. `mode.mergePlace` returns undefined for different places. */
+function groupMentions(mentions, mode) {
+  const groups = [];
+  for (const mention of mentions) {
+    const group = groups.find(({ place }) => mode.mergePlace(place, mention));
+    if (group) {
+      group.place = mode.mergePlace(group.place, mention);
+      group.mentions.push(mention);
+      group.weight = Math.max(group.weight, mention.weight) + 0.1;
+    } else {
+      groups.push({ place: mention, mentions: [mention], weight: mention.weight });
+    }
+  }
+  return groups;
+}
+
+function countRole(group, role) {
+  return group.mentions.filter((mention) => mention.role === role).length;
+}
+
+/** True when `group` is the only one of the two on the row of `time`. */
+function isOnlyBeside(group, otherGroup, time) {
+  const isBeside = ({ mentions }) => mentions.some((mention) => mention.row === time?.row);
+  return isBeside(group) && !isBeside(otherGroup);
+}
+
+/** Counts the evidence that `origin` is left and `destination` is reached. */
+function countDirectionVotes(origin, destination, { departure, arrival }) {
+  const isPairedInOrder = (first) =>
+    destination.mentions.some((second) => second.cell === first.cell && second.start > first.start);
+  return (
+    countRole(origin, 'departure') +
+    countRole(destination, 'arrival') +
+    origin.mentions.filter(isPairedInOrder).length +
+    (isOnlyBeside(origin, destination, departure) ? 1 : 0) +
+    (isOnlyBeside(destination, origin, arrival) ? 1 : 0)
+  );
+}
+
+/** Returns `{ origin, destination, score }`. The score falls with each sign of a second route. */
+export function readRoute(mentions, times, mode) {
+  const groups = groupMentions(mentions, mode);
+  const ranked = groups.toSorted((first, second) => second.weight - first.weight);
+  const [first, second] = groups.filter((group) => ranked.indexOf(group) < 2);
+  if (!second) {
+    const isDestination = first && countRole(first, 'arrival') > 0;
+    return { [isDestination ? 'destination' : 'origin']: first?.place, score: 0 };
+  }
+
+  const forwardVotes = countDirectionVotes(first, second, times);
+  const backwardVotes = countDirectionVotes(second, first, times);
+  const [origin, destination] = backwardVotes > forwardVotes ? [second, first] : [first, second];
+  const sumWeights = (list) =>
+    list.reduce((total, { weight }) => total + Math.min(weight, MAX_PLACE_WEIGHT + 0.5), 0);
+  const extraGroups = ranked.slice(2);
+  const rivalGroups = extraGroups.filter(({ weight }) => weight >= ranked[1].weight - 0.3);
+  const score =
+    0.4 * sumWeights([origin, destination]) -
+    0.25 * sumWeights(extraGroups) -
+    0.5 * sumWeights(rivalGroups) -
+    1.5 * Math.min(forwardVotes, backwardVotes);
+  return {
+    origin: origin.place,
+    destination: destination.place,
+    isDoubtful: rivalGroups.length > 0,
+    weight: ranked[1].weight,
+    score,
+  };
+}

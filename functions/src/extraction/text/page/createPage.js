@@ -1,0 +1,110 @@
+// A page is a text as cells that know their words, labels and neighbours. A span is any part of a
+// cell: `{ cell, start, end }`.
+import { LABELS } from '../vocabulary/labels.js';
+import { TOPICS } from '../vocabulary/topics.js';
+import { createPhraseMatcher, foldText, listVocabularyEntries, splitWords } from './phrases.js';
+
+// An itinerary comes early; whatever lies past these limits is small print.
+const MAX_LINE_COUNT = 1500;
+const MAX_CELLS_PER_LINE = 150;
+const MAX_CELL_COUNT = 4000;
+const MAX_CELL_LENGTH = 600;
+const MAX_LABEL_WORD_COUNT = 7;
+
+// Example: "<https://example.com/a>" or "(ana@example.com)".
+const LINK = /[<([]?(?:https?:\/\/|mailto:|www\.|\b[\w.+-]{1,64}@)[^\s>)\]]+[>)\]]?/gi;
+// Example: "[image: logo]", a soft hyphen or the asterisks of "*bold*".
+const MARKUP = /\[(?:image|cid):[^\]]{0,100}\]|[\p{Cf}\u034f\ufe0f*]/giu;
+// Example: a no-break space.
+const WHITESPACE = /\s+/g;
+// Example: "a", "7" or "→", but not a rule of dashes.
+const CONTENT = /[\p{L}\p{N}→]/u;
+// Example: "7".
+const DIGIT = /\d/;
+// Example: "Lisbon".
+const MIXED_CASE = /\p{Lu}\p{Ll}/u;
+// Example: the "1" of "Passenger 1".
+const ORDINAL = /^\d$/;
+
+const matchLabels = createPhraseMatcher(listVocabularyEntries(LABELS));
+const matchTopics = createPhraseMatcher(listVocabularyEntries(TOPICS));
+
+/** Returns the label kinds of a text that is nothing but a label, and otherwise an empty list. */
+function listLabelKinds(text, words, labels) {
+  if (words.length > MAX_LABEL_WORD_COUNT) return [];
+  const kinds = labels.flatMap((label) => label.values).filter((kind) => kind !== 'filler');
+  const isNumbered = kinds.includes('traveler') || kinds.includes('flight');
+  const isCovered = (word) =>
+    labels.some(({ start, end }) => start <= word.start && word.end <= end) ||
+    (isNumbered && ORDINAL.test(word.text));
+  if (words.every(isCovered)) return kinds;
+  return text.endsWith(':') && !DIGIT.test(text) ? [...kinds, 'other'] : [];
+}
+
+/** Analyses one piece of text. `tokens` later receives its dates, times and service numbers. */
+export function createCell(rawText, position = {}) {
+  const text = rawText
+    .slice(0, MAX_CELL_LENGTH)
+    .normalize('NFC')
+    .replace(LINK, ' ')
+    .replace(MARKUP, '')
+    .replace(WHITESPACE, ' ')
+    .trim();
+  const folded = foldText(text);
+  const words = splitWords(folded);
+  const labels = matchLabels(words);
+  return {
+    text,
+    folded,
+    words,
+    labels,
+    labelKinds: listLabelKinds(text, words, labels),
+    topics: matchTopics(words).flatMap((match) => match.values),
+    tokens: [],
+    column: position.column ?? 0,
+    sourceIndex: position.sourceIndex,
+  };
+}
+
+function isHeaderRow(cells) {
+  const labelCount = cells.filter((cell) => cell.labelKinds.length > 0).length;
+  return labelCount >= 2 && labelCount > cells.length / 2;
+}
+
+function appendLine(page, cells) {
+  const previous = page.lines.at(-1);
+  const line = { cells, index: page.lines.length, isHeader: isHeaderRow(cells), previous };
+  if (previous) previous.next = line;
+  page.lines.push(line);
+  cells.forEach((cell, index) => {
+    Object.assign(cell, { line, left: cells[index - 1], right: cells[index + 1] });
+    cell.index = page.cells.push(cell) - 1;
+  });
+}
+
+function createDetachedCell(text) {
+  const cell = createCell(text ?? '');
+  return Object.assign(cell, { index: -1, line: { cells: [cell], index: -1 } });
+}
+
+/** Builds the page for `lines`. The subject and the sender's name are cells outside its lines. */
+export function createPage(lines, { referenceDate, subject, senderName, isOcr = false }) {
+  const page = {
+    lines: [],
+    cells: [],
+    subject: createDetachedCell(subject),
+    sender: createDetachedCell(senderName),
+    referenceDate,
+    isOcr,
+  };
+  for (const line of lines.slice(0, MAX_LINE_COUNT)) {
+    if (page.cells.length >= MAX_CELL_COUNT) break;
+    const cells = line.cells
+      .slice(0, MAX_CELLS_PER_LINE)
+      .map((cell) => createCell(cell.text, cell))
+      .filter((cell) => CONTENT.test(cell.text));
+    if (cells.length > 0) appendLine(page, cells);
+  }
+  page.hasMixedCase = page.cells.some((cell) => MIXED_CASE.test(cell.text));
+  return page;
+}

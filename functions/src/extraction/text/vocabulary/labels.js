@@ -1,0 +1,164 @@
+// The words that name a field, by kind. Each list runs through English, German, French, Spanish,
+// Portuguese, Italian and Dutch. Case, accents and punctuation are ignored, the longest phrase
+// wins, and a phrase may belong to several kinds. A compound such as "date de départ" needs no
+// entry of its own when each of its parts has one.
+
+const JOURNEY_LABELS = {
+  departure: `departure, departures, depart, departs, departing, dep, dept, leaves, leave, leaving
+    take off, takes off, std, etd, origin, abflug, abflugzeit, abflugdatum, abflughafen, abflugort
+    abfahrt, abfahrtszeit, abfahrtsbahnhof, startbahnhof, start, ab, décollage, origine, salida
+    sale, origen, partida, saída, origem, partenza, parte, vertrek, vertrektijd, vertrekdatum
+    vertrekt, vertrekstation, odjezd, odjazd, avgång, afgang`,
+  arrival: `arrival, arrivals, arrive, arrives, arriving, arr, lands, landing, eta, destination
+    ankunft, ankunftszeit, ankunftsdatum, ankunftsort, zielflughafen, zielbahnhof, ziel, an
+    landung, arrivée, atterrissage, llegada, llega, destino, chegada, chega, arrivo, arriva
+    destinazione, aankomst, aankomsttijd, aankomstdatum, aankomststation, bestemming, příjezd
+    przyjazd, ankomst`,
+  from: 'from, von, vom, de, du, depuis, desde, del, da, dal, dalle, van, vanaf',
+  to: `to, until, till, nach, bis, à, au, vers, jusqu'au, hasta, hacia, al, para, até, per, alle
+    naar, tot, t/m`,
+  outbound: `outbound, outward, going out, out, onward, hinflug, hinfahrt, hinreise, aller, ida
+    andata, heenreis, heenvlucht, heen`,
+  return: `return, returning, inbound, homebound, coming back, rückflug, rückfahrt, rückreise
+    retour, vuelta, regreso, volta, regresso, ritorno, terugreis, terugvlucht, terug`,
+  flight: `flight, flights, flt, flug, flüge, flugnummer, flugnr, vol, vols, vuelo, vuelos, voo
+    voos, volo, voli, vlucht, vluchten, vluchtnummer, vluchtnr`,
+  train: `train, trains, service, zug, zugnummer, zugnr, produkte, tren, comboio, trem, treno
+    trein, treinnummer`,
+  operatedBy: `operated by, operated as, operating, codeshare, also sold as, marketed as
+    durchgeführt von, ausgeführt von, opéré par, effectué par, assuré par, operado por, operato da
+    uitgevoerd door`,
+  carrier: `airline, carrier, operator, fluggesellschaft, beförderer, compagnie, compagnie aérienne
+    transporteur, aerolínea, compañía, companhia, companhia aérea, compagnia, compagnia aerea
+    vettore, luchtvaartmaatschappij, maatschappij, vervoerder`,
+  seat: `seat, seats, berth, sitz, sitze, sitzplatz, sitzplätze, platz, plätze, pl, siège, sièges
+    place, places, asiento, asientos, plaza, plazas, assento, assentos, lugar, lugares, poltrona
+    posto, posti, stoel, stoelen, stoelnummer, zitplaats, zitplaatsen, plaats, plaatsen, sedadla`,
+  coach: `coach, carriage, car, wagon, wagen, wg, voiture, voit, coche, vagón, carruagem, vagão
+    carrozza, carr, rijtuig, vůz`,
+  baggage: `baggage, bag, bags, luggage, baggage allowance, allowance, gepäck, freigepäck
+    aufgabegepäck, handgepäck, gepäckstück, gepäckstücke, koffer, bagage, bagages, franchise
+    equipaje, maleta, maletas, bagagem, bagagens, mala, malas, bagaglio, bagagli, ruimbagage
+    handbagage`,
+};
+
+const STAY_AND_RENTAL_LABELS = {
+  checkIn: `check in, checkin, checking in, anreise, anreisetag, anreisedatum, einchecken, entrada
+    enregistrement, inchecken, incheckdatum`,
+  checkOut: `check out, checkout, checking out, abreise, abreisetag, abreisedatum, auschecken
+    uitchecken, uitcheckdatum`,
+  stay: `stay, dates, period, aufenthalt, zeitraum, reisezeitraum, séjour, période, estancia, fechas
+    estadia, estada, datas, periodo, soggiorno, verblijf`,
+  hotel: `hotel, property, accommodation, lodging, unterkunft, hotelname, établissement
+    hébergement, logement, alojamiento, establecimiento, alojamento, acomodação, hospedagem
+    propriedade, struttura, alloggio, albergo, accommodatie`,
+  address: `address, anschrift, adresse, lage, dirección, ubicación, morada, endereço, localização
+    indirizzo, adres`,
+  pickup: `pick up, pickup, picking up, collection, collect, rental start, abholung, abholen
+    abholort, abholstation, abholdatum, abholzeit, anmietung, anmietstation, mietbeginn, übernahme
+    prise en charge, retrait, recogida, retiro, levantamento, retirada, recolha, ritiro, ophalen
+    ophaallocatie, ophaaldatum, ophaaltijd, afhalen`,
+  dropoff: `drop off, dropoff, dropping off, rental end, rückgabe, rückgabeort, rückgabestation
+    rückgabedatum, rückgabezeit, abgabe, mietende, restitution, devolución, entrega, devolução
+    riconsegna, restituzione, consegna, inleveren, inleverlocatie, inleverdatum, inlevertijd
+    terugbrengen`,
+  company: `rental company, car rental company, car hire company, supplier, provider, vendor
+    supplied by, provided by, vermieter, autovermieter, autovermietung, anbieter, loueur
+    fournisseur, proveedor, compañía de alquiler, empresa de alquiler, fornecedor, locadora
+    fornitore, compagnia di noleggio, verhuurder, verhuurbedrijf, leverancier`,
+};
+
+const BOOKING_LABELS = {
+  reference: `reference, ref, booking reference, booking ref, booking code, booking number
+    booking no, booking id, confirmation, confirmation number, confirmation code, conf
+    reservation number, reservation code, reservation no, reservation id, locator, pnr
+    buchungsnummer, buchungsnr, buchungscode, buchungsreferenz, bestätigungsnummer
+    bestätigungscode, reservierungsnummer, reservierungsnr, reservierungscode, auftragsnummer
+    vorgangsnummer, vorgangs nr, referenz, dossier, numéro de réservation, n de réservation
+    code de réservation, localizador, referencia, número de reserva, código de reserva
+    código da reserva, número da reserva, n de reserva, confirmación, confirmação
+    codice di prenotazione, codice prenotazione, numero di prenotazione, numero prenotazione
+    conferma, riferimento, boekingsnummer, boekingscode, boekingsreferentie, reserveringsnummer
+    reserveringscode, bevestigingsnummer, bevestigingscode, referentie, bokningsreferens
+    bokningsnummer`,
+  booking: `booking, reservation, itinerary, order, trip, buchung, reservierung, auftrag
+    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido
+    itinerario, prenotazione, ordine, boeking, reservering, boekingsbevestiging, ordernummer
+    bestelnummer, bokning`,
+  ticket: `ticket, tickets, e ticket, eticket, voucher, ticketnummer, fahrkarte, billet, billete
+    bilhete, biglietto, jízdenka`,
+  traveler: `passenger, passengers, pax, traveler, travelers, traveller, travellers, guest, guests
+    driver, renter, booked by, booked for, prepared for, reserved for, who's going, passagier
+    passagiere, fluggast, fluggäste, fahrgast, reisende, reisender, gast, gäste, gastname, fahrer
+    hauptfahrer, mieter, passager, passagers, voyageur, voyageurs, client, conducteur, pasajero
+    pasajeros, viajero, viajeros, huésped, huéspedes, titular, cliente, conductor, passageiro
+    passageiros, viajante, viajantes, hóspede, hóspedes, condutor, motorista, passeggero
+    passeggeri, viaggiatore, viaggiatori, ospite, ospiti, conducente, guidatore, intestatario
+    passagiers, passagiersnaam, reiziger, reizigers, gasten, hoofdgast, bestuurder
+    hoofdbestuurder, resenärer`,
+  name: 'name, names, namen, nom, noms, nombre, nombres, nome, nomi, nominativo, naam',
+};
+
+const GENERAL_LABELS = {
+  date: `date, day, when, datum, tag, reisedatum, reisetag, flugdatum, jour, fecha, día, data
+    giorno, dag, reisdatum`,
+  time: `time, times, zeit, uhrzeit, heure, horaire, horaires, hora, horario, ora, orario, tijd`,
+  location: `location, where, place, station, stop, airport, city, branch, office, route, ort
+    bahnhof, halt, flughafen, strecke, filiale, lieu, gare, aéroport, agence, trajet, lugar
+    estación, aeropuerto, oficina, ruta, trayecto, local, estação, aeroporto, luogo, stazione, sede
+    tratta, locatie, luchthaven, traject`,
+  // A date or time with one of these labels is not part of the journey.
+  unrelatedTime: `boarding, boards, board by, gate closes, gate closure, gate opens, closes, close
+    closing, opens, opening, deadline, latest, bag drop, baggage drop, be at, duration, travel time
+    journey time, flight time, flying time, total time, layover, stopover, connection time
+    waiting time, transfer time, issued, issue, booked on, booking date, date of booking
+    reservation date, order date, purchase, purchased, printed, created, sent, paid, payment
+    payments, charged, transaction, invoice, expires, expiry, birth, cancel, cancellation, refund
+    refundable, hours, valid until, einstieg, einsteigen, einsteigezeit, boardingzeit, schließt
+    schliesst, annahmeschluss, meldeschluss, dauer, reisedauer, flugdauer, flugzeit, fahrzeit
+    reisezeit, fahrtdauer, umsteigezeit, umstiegszeit, buchungsdatum, gebucht am, ausgestellt
+    ausstellungsdatum, erstellt, rechnungsdatum, zahlung, stornierung, stornierbar, stornieren
+    öffnungszeiten, geburtsdatum, gültig bis, embarquement, limite, fermeture, ouverture, durée
+    escale, émission, émis, achat, date de réservation, réservé le, paiement, annulation
+    naissance, embarque, cierre, cierra, apertura, duración, escala, emisión, emitido, compra
+    fecha de reserva, fecha de la reserva, pago, cancelación, nacimiento, fecho, encerramento
+    duração, emissão, data da reserva, data de reserva, pagamento, cancelamento, imbarco, chiusura
+    chiude, durata, scalo, emissione, emesso, acquisto, data di prenotazione, data prenotazione
+    cancellazione, instappen, instaptijd, sluit, duur, reistijd, reisduur, vluchtduur, overstaptijd
+    uitgifte, boekingsdatum, geboekt op, betaling, annuleren, annulering, openingstijden`,
+  previous: `previous, previously, old, original, originally, former, was, instead of, bisher
+    bisherige, bisheriger, ursprünglich, ursprüngliche, ursprünglicher, alt, alte, alter, vorher
+    statt, anstatt, ancien, ancienne, anciens, initial, initiale, initialement, au lieu de
+    anterior, antes, antiguo, antigo, en lugar de, em vez de, precedente, originale, originario
+    vecchio, invece di, anziché, oud, oude, oorspronkelijk, oorspronkelijke, vorige, in plaats van`,
+  current: `new, now, updated, revised, neu, neue, neuer, neues, jetzt, aktuell, nouveau, nouvel
+    nouvelle, nouveaux, nuevo, nueva, nuevos, ahora, novo, nova, novos, agora, nuovo, nuova, nuovi
+    nieuw, nieuwe`,
+  // Fields that are not read. Knowing them keeps their values apart from the others.
+  other: `gate, terminal, class, cabin, status, fare, price, total, amount, tax, taxes, rate, phone
+    tel, telephone, fax, email, e mail, contact, platform, track, aircraft, equipment, meal, zone
+    group, seq, sequence, stops, room, rooms, nights, vehicle, pin, frequent flyer, loyalty card
+    membership, extras, klasse, preis, gesamtpreis, summe, betrag, tarif, telefon, gleis, flugsteig
+    flugzeug, zimmer, nächte, fahrzeug, porte, classe, prix, montant, téléphone, voie, quai
+    appareil, chambre, nuits, véhicule, statut, puerta, clase, precio, importe, tarifa, teléfono
+    vía, andén, habitación, noches, vehículo, estado, porta, portão, preço, valor, telefone, linha
+    quarto, noites, veículo, viatura, uscita, prezzo, totale, tariffa, binario, camera, notti
+    veicolo, stato, prijs, totaal, bedrag, telefoon, spoor, perron, toestel, kamer, nachten
+    voertuig`,
+  // Words that may accompany a label without changing what it names.
+  filler: `the, your, of, and, s, for, at, on, in, number, no, nr, n, num, code, id, details
+    information, info, summary, scheduled, estimated, local, main, lead, primary, first, last, full
+    type, travel, journey, rental, record, included, checked, hold, assigned, selected, reserved
+    ihr, ihre, dein, deine, der, des, die, und, am, um, nummer, daten, ortszeit, anreisende, votre
+    vos, le, la, les, l, d, et, numéro, détails, prévu, prévue, principal, voyage, tu, su, el, los
+    y, datos, detalles, código, viaje, o, sua, seu, do, dos, e, dados, detalhes, viagem, il, tuo
+    tua, di, della, dei, dell, dati, dettagli, codice, principale, viaggio, je, jouw, uw, het, en
+    op, om, gegevens, reis`,
+};
+
+export const LABELS = {
+  ...JOURNEY_LABELS,
+  ...STAY_AND_RENTAL_LABELS,
+  ...BOOKING_LABELS,
+  ...GENERAL_LABELS,
+};
