@@ -1,0 +1,5 @@
+export const browserPrinter = {};
+
+export const browserShareSheet = {
+  shareText: (message) => navigator.clipboard.writeText(message),
+};

@@ -1,0 +1,3 @@
+export function BoardingPassCard() {
+  return null;
+}

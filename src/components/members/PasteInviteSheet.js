@@ -1,0 +1,3 @@
+export function PasteInviteSheet() {
+  return null;
+}

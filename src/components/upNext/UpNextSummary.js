@@ -1,0 +1,3 @@
+export function UpNextSummary() {
+  return null;
+}
