@@ -30,8 +30,8 @@ function buildCodeMail({ email, userId }, code) {
 }
 
 /** Mails a new code, which replaces the previous one for `challenge` once the mail is accepted. */
-export async function sendVerificationCode({ firestore, mailSender }, challenge) {
-  const quota = { key: `code:${challenge.email}`, limit: sendsPerHour };
+export async function sendVerificationCode({ firestore, mailSender }, challenge, now = Date.now()) {
+  const quota = { key: `code:${challenge.email}`, limit: sendsPerHour, now };
   if (!(await consumeHourlyQuota(firestore, quota))) {
     const message = `email reached its limit of ${sendsPerHour} codes an hour`;
     throw createRefusal('resource-exhausted', 'too-many-codes', message);
@@ -49,7 +49,7 @@ export async function sendVerificationCode({ firestore, mailSender }, challenge)
     salt,
     codeHash: hashText(salt + code),
     attemptCount: 0,
-    expiresAt: new Date(Date.now() + lifetimeMinutes * MINUTE_MS),
+    expiresAt: new Date(now + lifetimeMinutes * MINUTE_MS),
   });
 }
 
