@@ -131,7 +131,7 @@ export function readFlights(page, usedTokens) {
   const legs = mergeRepeatedLegs(found, mode);
   if (legs.length === 0) return [];
 
-  const seatsByLeg = distributeValues(legs, listAircraftSeats(page, new Set()));
+  const seatsByLeg = distributeValues(legs, listAircraftSeats(page));
   const allowances = listBaggageAllowances(page);
   return legs.map((leg, index) => {
     const number = leg.number ?? (legs.length === 1 ? findLoneNumber(page) : undefined);

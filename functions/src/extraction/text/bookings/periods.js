@@ -7,6 +7,7 @@ import { getCellSpan, listSpanWords, listWithin } from '../page/spans.js';
 const MAX_SECTION_LINE_COUNT = 7;
 const MAX_HEADING_WORD_COUNT = 5;
 const MAX_SENTENCE_DISTANCE = 60;
+const COLUMN_TOLERANCE = 3;
 // Shorter labels, such as the German "ab" and "an", are prepositions too.
 const MIN_LABEL_LENGTH = 3;
 
@@ -33,33 +34,49 @@ function listMarkers(cells, kinds) {
   );
 }
 
+/** Returns the cells of `line` that lie under `headerCell`. */
+function listColumnCells(headerCell, line) {
+  const headerCells = headerCell.line.cells;
+  const index = headerCells.indexOf(headerCell);
+  const surplusCount = line.cells.length - headerCells.length;
+  // A label in front of each row has no header above it.
+  if (surplusCount === 1 && isLabelCell(line.cells[0])) return [line.cells[index + 1]];
+  if (surplusCount <= 0) return [findAlignedCell(headerCell, line)].filter(Boolean);
+  const findHeader = (cell) =>
+    headerCells.findLast(({ column }) => column <= cell.column + COLUMN_TOLERANCE);
+  return line.cells.filter((cell) => findHeader(cell) === headerCell);
+}
+
+/** Returns the cells after `cell` in the order in which its label applies to them. */
+function listFollowingCells(cell, isColumn) {
+  const cells = [];
+  for (let other = cell.right; other && !(isColumn && isLabelCell(other)); other = other.right) {
+    cells.push(other);
+  }
+  let line = cell.line.next;
+  for (let count = 0; count < MAX_SECTION_LINE_COUNT && line; count += 1, line = line.next) {
+    cells.push(...(isColumn ? listColumnCells(cell, line) : line.cells));
+  }
+  return cells;
+}
+
+/** A section runs from its marker up to the next of the `rivals`, the markers of the other end. */
 function listSectionSpans(marker, rivals) {
   const { cell } = marker;
-  const hasRival = (other) => rivals.some((rival) => rival.cell === other);
-  const nextRival = rivals.find((rival) => rival.cell === cell && rival.start > marker.start);
+  const findRival = (other) => rivals.find((rival) => rival.cell === other);
+  // "Pick-up and return location" heads one section for both.
+  const nextRival = rivals.find(
+    (rival) => rival.cell === cell && rival.start > marker.start && !isLabelCell(cell),
+  );
   const spans = [{ cell, start: marker.end, end: nextRival?.start ?? cell.text.length }];
   if (nextRival) return spans;
 
   const isColumn =
-    cell.line.isHeader || cell.line.cells.some((other) => other !== cell && hasRival(other));
-  const addUntilRival = (other) => {
-    const rival = rivals.find((candidate) => candidate.cell === other);
-    spans.push({ cell: other, start: 0, end: rival?.start ?? other.text.length });
-    return Boolean(rival);
-  };
-  for (let other = cell.right; other && !(isColumn && isLabelCell(other)); other = other.right) {
-    if (addUntilRival(other)) break;
-  }
-  let { line } = cell;
-  for (let count = 0; count < MAX_SECTION_LINE_COUNT && line.next; count += 1) {
-    line = line.next;
-    // In a table with a label in front of each row, the columns are counted from the right.
-    const isRowLabelled =
-      line.cells.length === cell.line.cells.length + 1 && isLabelCell(line.cells[0]);
-    const columnCell = isRowLabelled
-      ? line.cells[cell.line.cells.indexOf(cell) + 1]
-      : findAlignedCell(cell, line);
-    if ((isColumn ? [columnCell].filter(Boolean) : line.cells).some(addUntilRival)) break;
+    cell.line.isHeader || cell.line.cells.some((other) => other !== cell && findRival(other));
+  for (const other of listFollowingCells(cell, isColumn)) {
+    if (other.line === cell.line && findRival(other)) continue;
+    spans.push({ cell: other, start: 0, end: findRival(other)?.start ?? other.text.length });
+    if (findRival(other)) break;
   }
   return spans;
 }

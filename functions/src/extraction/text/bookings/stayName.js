@@ -17,7 +17,13 @@ import {
   trimSpan,
 } from '../page/spans.js';
 import { getLineDistance } from '../page/topics.js';
-import { AGENCY_WORDS, GREETINGS, LODGING_WORDS, STAY_NAME_PREFIXES } from '../vocabulary/names.js';
+import {
+  AGENCY_WORDS,
+  GREETINGS,
+  HOST_PHRASES,
+  LODGING_WORDS,
+  STAY_NAME_PREFIXES,
+} from '../vocabulary/names.js';
 
 const MAX_WORD_COUNT = 10;
 const MIN_CERTAIN_SCORE = 3;
@@ -43,6 +49,7 @@ const QUANTITY = /^\d{1,2} ?x? [a-z]|[€$£]|\d[.,]\d\d|\d{5}/;
 
 const matchLodgingWords = createListMatcher(LODGING_WORDS);
 const matchPrefixes = createListMatcher(STAY_NAME_PREFIXES);
+const matchHostPhrases = createListMatcher(HOST_PHRASES);
 const matchAgencyWords = createListMatcher(AGENCY_WORDS);
 const matchGreetings = createListMatcher(GREETINGS);
 
@@ -88,7 +95,7 @@ function listCandidates(page, address) {
     kinds.includes('hotel') &&
     !['address', 'reference', 'other', 'booking', 'location'].some((k) => kinds.includes(k));
   const withScore = (spans, score) => spans.map((span) => ({ ...span, score }));
-  const firstPhrase = (span) => splitSpan(span, /[,(★]/g).slice(0, 1);
+  const firstPhrase = (span) => splitSpan(span, /[(★]|,(?=.*[,\d])/g).slice(0, 1);
   const isFreeText = (cell) => !isAddressCell(cell) && !splitAtColon(cell)?.kinds.includes('other');
   const phrases = cells
     .filter(isFreeText)
@@ -146,8 +153,26 @@ function isStayName(page, span) {
   );
 }
 
+/** A private listing has a free-form title, directly above the line that names its host. */
+function findListingTitle(page) {
+  const hostCell = page.cells.find(
+    (cell) =>
+      cell.words.length <= MAX_WORD_COUNT &&
+      !cell.left &&
+      !splitAtColon(cell) &&
+      cell.words.length > 2 &&
+      matchHostPhrases(cell.words).length > 0,
+  );
+  const title = hostCell?.line.previous?.cells[0];
+  return title?.tokens.length === 0 && title.labelKinds.length === 0 && !isAddressCell(title)
+    ? title
+    : undefined;
+}
+
 /** Returns `{ name, isDoubtful }` for the stay at `range`. `isShared` says the page has others. */
 export function findStayName(page, { range, address, isShared }) {
+  const listingTitle = findListingTitle(page);
+  if (listingTitle && !isShared) return { name: listingTitle.text, isDoubtful: false };
   const candidates = listCandidates(page, address)
     .filter((span) => isStayName(page, span))
     .map((span) => ({ ...span, key: getPhraseKey(getSpanText(span)) }));

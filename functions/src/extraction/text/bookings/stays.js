@@ -59,7 +59,10 @@ function findRangePeriod(page, nightCounts, usedTokens) {
       'departure',
       'date',
     ]);
-    const isCertain = Boolean(isLabelled) || nightCounts.some(({ count }) => count === nightCount);
+    const isCertain =
+      Boolean(isLabelled) ||
+      checkIn.cell.topics.includes('hotel') ||
+      nightCounts.some(({ count }) => count === nightCount);
     return createPeriod(checkIn, checkOut, isCertain);
   });
   return (

@@ -66,6 +66,14 @@ function findTrailingRole(token) {
   return isOnlyLabel ? MOMENT_KINDS.find((kind) => label?.values.includes(kind)) : undefined;
 }
 
+/** The hours in which a ticket is valid are not the times of a train. */
+function isValidityPeriod(cell) {
+  return (
+    findLabelKind(cell.tokens[0], ['validity']) !== undefined ||
+    cell.labels[0]?.values.includes('validity')
+  );
+}
+
 function assignRoles(cells) {
   for (const token of [...listTokens(cells, 'date'), ...listTokens(cells, 'time')]) {
     const previous = token.cell.tokens[token.cell.tokens.indexOf(token) - 1];
@@ -74,6 +82,7 @@ function assignRoles(cells) {
     token.isIgnored =
       token.cell.isSuperseded ||
       IGNORED_ROLES.includes(token.role) ||
+      (token.kind === 'time' && isValidityPeriod(token.cell)) ||
       (continuesRange && previous.role === 'unrelatedTime');
   }
 }

@@ -1,4 +1,5 @@
 // Recognizes dates as printed. `resolveDates` then settles their year and day-month order.
+import { listAdjacentKinds } from '../page/labels.js';
 import { joinPatterns } from '../page/phrases.js';
 import { claimToken, matchSpans } from '../page/spans.js';
 import { MONTHS_BY_NAME, WEEKDAY_NAMES } from '../vocabulary/calendar.js';
@@ -30,6 +31,8 @@ const DATE_PATTERNS = [
   // Example: "03/05" without a year.
   /(?<![\d/])(?<first>[0-3]\d)(?<separator>\/)(?<second>[0-3]\d)(?![\d/])/g,
 ];
+// Example: "03.05", which is a date only under a label that says so.
+const SHORT_DATE = /^(?<first>[0-3]\d)(?<separator>[.-])(?<second>[01]\d)$/g;
 // Example: "3 - " in "3 - 6 May 2027".
 const LEADING_RANGE_DAY = joinPatterns('(?<![a-z./-])', DAY, RANGE_SEPARATOR, '$');
 // Example: "-6, 2027" in "May 3-6, 2027".
@@ -86,7 +89,10 @@ function claimRangeDays(token) {
 /** Adds a `date` token with the printed `parts` to `cell` for each date in it. */
 export function claimDates(cell) {
   if (!DIGIT.test(cell.folded)) return;
-  const tokens = DATE_PATTERNS.flatMap((pattern) => matchSpans(cell, pattern))
+  const shortDates = matchSpans(cell, SHORT_DATE).filter((span) =>
+    listAdjacentKinds(span).includes('date'),
+  );
+  const tokens = [...DATE_PATTERNS.flatMap((pattern) => matchSpans(cell, pattern)), ...shortDates]
     .map(({ groups, ...span }) => ({ ...span, kind: 'date', parts: readParts(groups) }))
     .filter((token) => claimToken(token));
   tokens.forEach(claimRangeDays);

@@ -82,8 +82,8 @@ function scoreConventions(page, tokens) {
   if (datedParts.some(({ month }) => month > 12)) return 10;
   if (numericParts.some(({ day, separator }) => day > 12 || separator !== '/')) return -10;
   return (
-    (contains(US_CONVENTION) ? 1.5 : 0) +
-    (contains(TWELVE_HOUR_CLOCK) ? 1 : -0.5) -
+    (contains(US_CONVENTION) ? 2.5 : 0) +
+    (contains(TWELVE_HOUR_CLOCK) ? 1 : -2) -
     (contains(DAY_FIRST_CONVENTION) ? 2 : 0)
   );
 }

@@ -11,6 +11,8 @@ const TRAIN_SEAT =
 const COACH = /(?<![a-z\d.,:])(?:\d{1,3}|[a-z]\d?)(?![a-z\d]|[.,:]\d)/g;
 // Example: ", ", " and " or " (window), " between two seats of a list.
 const LIST_SEPARATOR = /^(?: ?\([^()]{1,20}\))?(?:[ ,/&+;-]{1,3}| (?:and|und|et|y|e|en) )$/;
+// Example: " Fenster" in "1 Fenster", which makes the number a count.
+const COUNTED_WORD = /^ [a-z]{4}/;
 // Example: "00" in "005".
 const LEADING_ZEROS = /^0+(?=\d)/;
 const RIVAL_KINDS = ['other', 'baggage', 'reference', 'address'];
@@ -25,21 +27,26 @@ function hasLabelNearby(cell, kind) {
   );
 }
 
+/** An unlabelled seat counts below a seat, or beside a passenger's name. */
+function isAircraftSeat(span, acceptedSeats) {
+  const kind = findLabelKind({ ...span, kind: 'seat' }, ['seat', ...RIVAL_KINDS]);
+  if (kind) return kind === 'seat';
+  const { line } = span.cell;
+  const continuesList = [line, line.previous].includes(acceptedSeats.at(-1)?.cell.line);
+  const isLastWord = span.end === span.cell.text.length;
+  return isLastWord && (continuesList || line.cells.some((cell) => cell.isTraveler));
+}
+
 /** Returns the spans of the flight seats in `page`, each with its `value`. */
-export function listAircraftSeats(page, travelerCells) {
-  return page.cells
-    .flatMap((cell) => matchSpans(cell, AIRCRAFT_SEAT))
-    .filter((span) => {
-      if (!isFree(span) || span.cell.isSuperseded) return false;
-      const kind = findLabelKind({ ...span, kind: 'seat' }, ['seat', ...RIVAL_KINDS]);
-      const isInTravelerRow = span.cell.line.cells.some((cell) => travelerCells.has(cell));
-      const isBelowSeatLabel = span.cell.line.previous?.cells.at(-1).labelKinds.includes('seat');
-      return kind ? kind === 'seat' : isInTravelerRow || isBelowSeatLabel;
-    })
-    .map((span) => ({
-      ...span,
-      value: `${Number(span.groups.row)}${span.groups.letter.toUpperCase()}`,
-    }));
+export function listAircraftSeats(page) {
+  const seats = [];
+  for (const cell of page.cells.filter(({ isSuperseded }) => !isSuperseded)) {
+    for (const span of matchSpans(cell, AIRCRAFT_SEAT).filter(isFree)) {
+      const value = `${Number(span.groups.row)}${span.groups.letter.toUpperCase()}`;
+      if (isAircraftSeat(span, seats)) seats.push({ ...span, value });
+    }
+  }
+  return seats;
 }
 
 function listLabelledValues(page, pattern, kind) {
@@ -50,7 +57,9 @@ function listLabelledValues(page, pattern, kind) {
       for (const span of matchSpans(cell, pattern).filter(isFree)) {
         const previous = accepted.at(-1);
         const continuesList =
-          previous && LIST_SEPARATOR.test(cell.folded.slice(previous.end, span.start));
+          previous &&
+          LIST_SEPARATOR.test(cell.folded.slice(previous.end, span.start)) &&
+          !COUNTED_WORD.test(cell.folded.slice(span.end));
         const kinds = listAdjacentKinds(span);
         const isLabelled = kinds.includes(kind) && !(span.start === 0 && cell.words.length > 4);
         if (isLabelled || continuesList) accepted.push({ ...span, kinds });

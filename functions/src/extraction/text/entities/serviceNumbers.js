@@ -102,6 +102,10 @@ function readTrain(span) {
     const value = cell.text.slice(category.start, span.end);
     return { start: category.start, train: { value, weight: 1 } };
   }
+  const [leftCategory] = matchTrainCategories(isAlone(span) ? (cell.left?.words ?? []) : []);
+  if (leftCategory?.key === cell.left?.folded && leftCategory && !span.groups.carrier) {
+    return { start: span.start, train: { value: `${cell.left.text} ${cell.text}`, weight: 1 } };
+  }
   const kinds = listAdjacentKinds(span);
   const isWord = WORD_CODES.has(span.groups.carrier) || span.groups.carrier === 'n';
   if (!kinds.includes('train') || kinds.includes('reference') || isWord) return undefined;

@@ -105,7 +105,7 @@ function weighStation(span, isInRoute) {
     matchStationWords(listSpanWords(span)).length > 0 ? 1.4 : 0,
   );
   const positionWeight = Math.max(
-    findLabelKind({ ...span, kind: 'place' }, ROUTE_KINDS) ? 1.4 : 0,
+    findLabelKind({ ...span, kind: 'place' }, ROUTE_KINDS) ? 1.8 : 0,
     isBesideTime(span) ? 1.4 : 0,
     isInRoute ? 1.2 : 0,
     isNearTime && span.cell.words.length <= 4 ? 0.4 : 0,

@@ -176,6 +176,18 @@ function isMarkedAsPerson(cell) {
   );
 }
 
+/** Joins the columns or fields "First name" and "Last name". */
+function listSplitNames(page) {
+  const listValues = (kind) =>
+    listFieldValues(page.cells, (kinds) => kinds.includes(kind))
+      .map(getSpanText)
+      .filter((text) => NAME_CHARACTERS.test(text));
+  const surnames = listValues('surname');
+  return listValues('givenName')
+    .slice(0, surnames.length)
+    .map((givenName, index) => formatName(`${givenName} ${surnames[index]}`));
+}
+
 function listGreetedNames(page) {
   return page.cells.flatMap((cell) => {
     const [greeting] = matchGreetings(cell.words.slice(0, 3));
@@ -193,7 +205,7 @@ export function listTravelers(page) {
   const markedNames = page.cells
     .filter(isMarkedAsPerson)
     .flatMap((cell) => readNames(page, getCellSpan(cell)));
-  const names = [...listLabelledNames(page), ...markedNames];
+  const names = [...listLabelledNames(page), ...listSplitNames(page), ...markedNames];
   const getKey = (name) => getPhraseKey(name).split(' ').sort().join();
   const entries = (names.length > 0 ? names : listGreetedNames(page)).map((n) => [getKey(n), n]);
   return [...new Map(entries).values()];

@@ -63,6 +63,14 @@ export function findOwnerIndex(legs, span) {
       : [],
   );
   if (numberedIndexes.length === 1) return numberedIndexes[0];
+  const hasRoute = ({ origin, destination }) => {
+    const codes = line.cells.flatMap(({ words }) => words.map(({ text }) => text.toUpperCase()));
+    const [from, to] = [origin, destination].map((place) =>
+      codes.findIndex((code) => place?.candidates?.includes(code)),
+    );
+    return from >= 0 && to > from;
+  };
+  if (legs.filter(hasRoute).length === 1) return legs.findIndex(hasRoute);
   const getStartAbove = (leg) =>
     Math.max(
       ...leg.copies.map(({ range }) => (range.firstLine <= line.index ? range.firstLine : -1)),

@@ -96,13 +96,16 @@ const BOOKING_LABELS = {
     passeggeri, viaggiatore, viaggiatori, ospite, ospiti, conducente, guidatore, intestatario
     passagiers, passagiersnaam, reiziger, reizigers, gasten, hoofdgast, bestuurder
     hoofdbestuurder, resenärer`,
+  givenName: 'first name, given name, vorname, prénom, voornaam',
+  surname: `last name, surname, family name, nachname, nom de famille, apellido, apellidos, apelido
+    sobrenome, cognome, achternaam`,
   name: 'name, names, namen, nom, noms, nombre, nombres, nome, nomi, nominativo, naam',
 };
 
 const GENERAL_LABELS = {
   date: `date, day, when, datum, tag, reisedatum, reisetag, flugdatum, jour, fecha, día, data
     giorno, dag, reisdatum`,
-  time: `time, times, zeit, uhrzeit, heure, horaire, horaires, hora, horario, ora, orario, tijd`,
+  time: `time, times, zeit, uhrzeit, heure, horaire, horaires, hora, horario, ora, ore, orario, tijd`,
   location: `location, where, place, station, stop, airport, city, branch, office, route, ort
     bahnhof, halt, flughafen, strecke, filiale, lieu, gare, aéroport, agence, trajet, lugar
     estación, aeropuerto, oficina, ruta, trayecto, local, estação, aeroporto, luogo, stazione, sede
@@ -126,6 +129,8 @@ const GENERAL_LABELS = {
     chiude, durata, scalo, emissione, emesso, acquisto, data di prenotazione, data prenotazione
     cancellazione, instappen, instaptijd, sluit, duur, reistijd, reisduur, vluchtduur, overstaptijd
     uitgifte, boekingsdatum, geboekt op, betaling, annuleren, annulering, openingstijden`,
+  validity: `valid, validity, gültig, gültigkeit, geltungsdauer, valable, validité, válido, validez
+    validade, validità, geldig, geldigheid`,
   previous: `previous, previously, old, original, originally, former, was, instead of, bisher
     bisherige, bisheriger, ursprünglich, ursprüngliche, ursprünglicher, alt, alte, alter, vorher
     statt, anstatt, ancien, ancienne, anciens, initial, initiale, initialement, au lieu de
@@ -144,7 +149,7 @@ const GENERAL_LABELS = {
     vía, andén, habitación, noches, vehículo, estado, porta, portão, preço, valor, telefone, linha
     quarto, noites, veículo, viatura, uscita, prezzo, totale, tariffa, binario, camera, notti
     veicolo, stato, prijs, totaal, bedrag, telefoon, spoor, perron, toestel, kamer, nachten
-    voertuig`,
+    voertuig, title, anrede`,
   // Words that may accompany a label without changing what it names.
   filler: `the, your, of, and, s, for, at, on, in, number, no, nr, n, num, code, id, details
     information, info, summary, scheduled, estimated, local, main, lead, primary, first, last, full
@@ -153,7 +158,7 @@ const GENERAL_LABELS = {
     vos, le, la, les, l, d, et, numéro, détails, prévu, prévue, principal, voyage, tu, su, el, los
     y, datos, detalles, código, viaje, o, sua, seu, do, dos, e, dados, detalhes, viagem, il, tuo
     tua, di, della, dei, dell, dati, dettagli, codice, principale, viaggio, je, jouw, uw, het, en
-    op, om, gegevens, reis`,
+    op, om, gegevens, reis, adult, adults, erwachsener, adulte, adulto, volwassene`,
 };
 
 export const LABELS = {

@@ -25,6 +25,11 @@ export const STAY_NAME_PREFIXES = `stay at, staying at, stay with, booking at, r
   soggiorno presso, soggiorno al, soggiorno all, prenotazione presso, prenotazione al
   prenotazione all, aver scelto, verblijf in, verblijf bij, boeking bij, reservering bij, welkom bij`;
 
+/** The line under the title of a private listing. */
+export const HOST_PHRASES = `hosted by, entire home, entire place, entire rental unit, private room
+  gastgeber, gastgeberin, gesamte unterkunft, hôte, logement entier, anfitrión, alojamiento entero
+  anfitrião, espaço inteiro, intero alloggio, intera casa, verhuurd door, gehele woning`;
+
 /** Sellers of other people's rooms: their name is not the name of a stay. */
 export const AGENCY_WORDS = `com, booking, airbnb, expedia, agoda, hrs, trivago, vrbo, hostelworld
   check24, travel, trip, trips, tours, reisen, voyages, viajes, viagens, viaggi, reizen, noreply`;
@@ -33,7 +38,7 @@ export const STREET_WORDS = `street, st, road, rd, avenue, ave, av, avda, lane, 
   boulevard, blvd, bd, highway, place, rue, quai, chemin, allée, route, calle, carrer, avenida, paseo
   plaza, carretera, rua, praça, largo, travessa, estrada, via, viale, piazza, corso, vicolo`;
 
-export const PERSON_TITLES = `mr, mrs, ms, miss, mstr, mx, dr, prof, herr, herrn, frau, mme, mlle
+export const PERSON_TITLES = `m, mr, mrs, ms, miss, mstr, mx, dr, prof, herr, herrn, frau, mme, mlle
   monsieur, madame, sr, sra, srta, señor, señora, senhor, senhora, sig, sig ra, signor, signora, dhr
   mevr, mw, heer, mevrouw`;
 
@@ -51,14 +56,15 @@ export const SENTENCE_WORDS = `you, your, we, our, us, is, are, was, has, have, 
   confirmation, cancelled, canceled, booking, booked, reservation, reserved, details, information
   policy, terms, conditions, price, total, payment, paid, ticket, tickets, fare, class, economy
   business, standard, direct, nonstop, duration, included, free, only, customer, member, team
-  website, online, app, ticketing, informatie, informationen, informations, información, informações
+  website, online, app, overview, summary, amenities, policies, rules, directions, hosted
+  übersicht,  ticketing, informatie, informationen, informations, información, informações
   informazioni, sie, ihr, ihre, ihren, ihrer, dein, deine, wir, uns, ist, sind, wurde, wird
   hat, bitte, danke, dank, für, mit, nicht, jetzt, hier, bestätigt, bestätigung, storniert, buchung
   buchungsbestätigung, reservierung, reservierungsbestätigung, klasse, preis, freut, erwartet
   umstieg, umstiege, dauer, direkt, kunde, ausgewähltes, vous, votre, vos, nous, notre, sont, été
   merci, pour, avec, confirmé, confirmée, annulée, classe, prix, billet, durée, correspondance
   voir, gérer, tu, tus, su, sus, está, ha, sido, gracias, por, con, confirmada, confirmado
-  confirmación, cancelada, reserva, clase, precio, billete, turista, directo, duración, ver, sua
+  confirmación, cancelada, reserva, clase, precio, billete, turista, estándar, directo, duración, ver, sua
   seu, foi, obrigado, obrigada, confirmação, preço, bilhete, tua, tuo, stata, grazie, confermata
   conferma, cancellata, prenotazione, prezzo, biglietto, durata, diretto, cambio, je, jouw, uw, wij
   zijn, bedankt, voor, bevestigd, bevestiging, geannuleerd, boeking, reservering, prijs, overstap
