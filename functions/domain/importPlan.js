@@ -1,6 +1,6 @@
 // Works out what one mail or photo does to a trip's bookings. docs/mail-host.md lists the rules and
 // the import metadata that they keep on a booking.
-import { findNearestTimeZone } from './booking.js';
+import { findNearestTimeZone, getLocalStart } from './booking.js';
 import { CONTENT_FIELD_NAMES, listBookingProblems } from './bookingSchema.js';
 import { isDuplicate, matchBookings, ROUTE_FIELDS } from './matching.js';
 import { applyReviewState, mergeBooking } from './merging.js';
@@ -50,29 +50,34 @@ function createBooking({ incoming, isRouteUncertain }, request) {
     updatedAt: now,
     importedAt: now,
     lastChangeAt: issuedAt ?? now,
-    lastIssuedAt: issuedAt,
+    lastMailAt: source === 'email' ? issuedAt : null,
     importFingerprints: [fingerprint],
   };
 }
 
 function cancelBooking(stored, { canEdit, issuedAt, now }) {
   if (stored.cancelledAt) return { booking: stored, hasRejectedValue: false };
-  const isSuperseded = Boolean(issuedAt) && stored.lastIssuedAt > issuedAt;
+  const isSuperseded = Boolean(issuedAt) && stored.lastMailAt > issuedAt;
   if (!canEdit || isSuperseded) return { booking: stored, hasRejectedValue: true };
   return { booking: { ...stored, cancelledAt: issuedAt ?? now }, hasRejectedValue: false };
+}
+
+function listScheduleValues(booking) {
+  const { date, time } = getLocalStart(booking) ?? {};
+  return [date, time, booking.details.flightNumber];
 }
 
 /** A newer mail that moves a cancelled booking to another time or flight reinstates it. */
 function amendBooking(stored, incoming, permissions) {
   const { booking, hasRejectedValue } = mergeBooking(stored, incoming, permissions);
-  const isRebooked =
-    permissions.isNewer &&
-    (booking.startAt !== stored.startAt ||
-      booking.details.flightNumber !== stored.details.flightNumber);
+  const mergedValues = listScheduleValues(booking);
+  const isRebooked = listScheduleValues(stored).some(
+    (value, index) => value && value !== mergedValues[index],
+  );
   return { booking: isRebooked ? { ...booking, cancelledAt: null } : booking, hasRejectedValue };
 }
 
-function updateBooking(stored, incoming, { userId, isOrganizer, issuedAt, now }) {
+function updateBooking(stored, incoming, { userId, isOrganizer, source, issuedAt, now }) {
   const canEdit = isOrganizer || stored.createdBy === userId;
   const isNewer = Boolean(issuedAt) && issuedAt > getLastChangeAt(stored);
   const fingerprints = new Set(stored.importFingerprints);
@@ -93,7 +98,7 @@ function updateBooking(stored, incoming, { userId, isOrganizer, issuedAt, now })
       updatedAt,
       importedAt: updatedAt,
       lastChangeAt: getLatest(getLastChangeAt(stored), appliedAt),
-      lastIssuedAt: getLatest(stored.lastIssuedAt, appliedAt),
+      lastMailAt: getLatest(stored.lastMailAt, source === 'email' && appliedAt),
       importFingerprints: [...fingerprints].slice(-MAX_FINGERPRINT_COUNT),
     },
     remark: hasRejectedValue ? (isForbidden ? 'forbidden' : 'kept') : undefined,

@@ -1,8 +1,13 @@
 import { UNKNOWN_TIME_ZONE } from './booking.js';
-import { toInstant, toLocal } from './time.js';
+import { isTimeZone, toInstant, toLocal } from './time.js';
 
 /** The instant field of each end of a booking, with its zone field. */
 export const ZONE_FIELDS = { startAt: 'startTz', endAt: 'endTz' };
+
+/** The security rules check only the syntax of a zone name, so a stored one may not exist. */
+export function hasValidTimeZones({ startTz, endTz }) {
+  return [startTz, endTz].every((timeZone) => !timeZone || isTimeZone(timeZone));
+}
 
 export function hasUnknownTimeZone({ startTz, endTz }) {
   return startTz === UNKNOWN_TIME_ZONE || endTz === UNKNOWN_TIME_ZONE;

@@ -4,14 +4,10 @@ import {
   isInStatusWindow,
   STATUS_WINDOW_MINUTES,
 } from '../../domain/flightStatus.js';
-import { addMinutes, isTimeZone } from '../../domain/time.js';
+import { hasValidTimeZones } from '../../domain/rezoning.js';
+import { addMinutes } from '../../domain/time.js';
 
 const FINAL_STATES = ['landed', 'cancelled'];
-
-/** The security rules check only the syntax of a zone name, so a stored one may be unknown. */
-export function hasValidTimeZones({ startTz, endTz }) {
-  return [startTz, endTz].every((timeZone) => !timeZone || isTimeZone(timeZone));
-}
 
 /** Returns a Map from booking id to the stored status, for each of `bookings` that has one. */
 export async function readFlightStatuses(firestore, bookings) {

@@ -1,10 +1,11 @@
 import { logger } from 'firebase-functions/v2';
 import { fromSnapshot } from '../../domain/documents.js';
 import { getExpectedTimes } from '../../domain/flightStatus.js';
+import { hasValidTimeZones } from '../../domain/rezoning.js';
 import { DAY_MS } from '../../domain/time.js';
 import { DEFAULT_NOTIFICATIONS } from '../../domain/userSchema.js';
 import { listConnectionAlerts, listFlightAlerts } from './alertRules.js';
-import { hasValidTimeZones, readFlightStatuses } from './listFlightsToRefresh.js';
+import { readFlightStatuses } from './listFlightsToRefresh.js';
 
 // Covers the legs before and after any flight in its status window.
 const CONNECTION_SEARCH_MS = 3 * DAY_MS;

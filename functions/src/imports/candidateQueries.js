@@ -1,7 +1,7 @@
 // Reads the few bookings of a trip that an import needs. A tombstone has none of the queried
 // fields, so no query returns one.
 import { fromSnapshot } from '../../domain/documents.js';
-import { hasUnknownTimeZone } from '../../domain/rezoning.js';
+import { hasUnknownTimeZone, hasValidTimeZones } from '../../domain/rezoning.js';
 import { DAY_MS } from '../../domain/time.js';
 
 // Firestore's limit for `in` and `array-contains-any`.
@@ -19,10 +19,9 @@ function splitFilterValues(values) {
 }
 
 function listDistinctBookings(querySnapshots) {
-  const documents = querySnapshots.flatMap(({ docs }) => docs);
-  return [...new Map(documents.map((document) => [document.id, document])).values()].map(
-    fromSnapshot,
-  );
+  const bookings = querySnapshots.flatMap(({ docs }) => docs.map(fromSnapshot));
+  const bookingsById = new Map(bookings.map((booking) => [booking.id, booking]));
+  return [...bookingsById.values()].filter(hasValidTimeZones);
 }
 
 /** A day either way covers the same local date in any zone. */

@@ -13,12 +13,12 @@ const UNREADABLE_MAIL = {
   problems: [{ message: 'Couldn’t read this email' }],
 };
 
-async function extractBookings(rawMail, { receivedAt, attemptCount }) {
+async function extractBookings(rawMail, { now, attemptCount }) {
   if (attemptCount > MAX_ATTEMPT_COUNT) return UNREADABLE_MAIL;
   const { extractFromMail } = await import('../extraction/index.js');
   try {
     return await extractFromMail(rawMail, {
-      referenceDate: receivedAt.slice(0, 10),
+      referenceDate: now.slice(0, 10),
       signal: AbortSignal.timeout(EXTRACTION_TIMEOUT_MS),
     });
   } catch (error) {
@@ -50,7 +50,7 @@ function buildItemResult(extraction, { bookings, notices }) {
  * state are one commit, so a failed run can be repeated and a simultaneous run has no effect.
  */
 export async function processMail(firestore, reference, { item, rawMail, now }) {
-  const extraction = await extractBookings(rawMail, { ...item, receivedAt: now });
+  const extraction = await extractBookings(rawMail, { now, attemptCount: item.attemptCount });
   const { bookings, mailDate } = extraction;
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).get('state') !== 'processing') return;
