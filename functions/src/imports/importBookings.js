@@ -1,23 +1,23 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { CONTENT_FIELD_NAMES } from '../../domain/bookingSchema.js';
-import { getMembershipId, toDocumentData } from '../../domain/documents.js';
+import { toDocumentData } from '../../domain/documents.js';
 import { planImport } from '../../domain/importPlan.js';
-import { requireMember } from '../common/access.js';
+import { getMembershipReference, requireMember } from '../common/access.js';
+import { hashText } from '../common/hash.js';
 import { listCandidateBookings, listNearbyBookings } from './candidateQueries.js';
 import { describeRemarks } from './notices.js';
 
 /** Adds `fingerprint`, by which a stored booking recognizes this content even after an edit. */
 function addFingerprint(booking) {
   const fields = [...CONTENT_FIELD_NAMES, 'barcodes', 'isCancelled'].map((field) => booking[field]);
-  const digest = createHash('sha256').update(JSON.stringify(fields)).digest('hex');
-  return { ...booking, fingerprint: digest.slice(0, 20) };
+  return { ...booking, fingerprint: hashText(JSON.stringify(fields)).slice(0, 20) };
 }
 
 /** The names of the members who may edit `booking`: its creator, if still a member, and the organizer. */
 async function listEditorNames(firestore, trip, booking) {
   const memberships = await firestore.getAll(
     ...[...new Set([booking.createdBy, trip.ownerId])].map((userId) =>
-      firestore.doc(`memberships/${getMembershipId(trip.id, userId)}`),
+      getMembershipReference(firestore, { tripId: trip.id, userId }),
     ),
   );
   return memberships.map((membership) => membership.get('displayName')).filter(Boolean);

@@ -1,8 +1,12 @@
+import { requireMember } from '../common/access.js';
 import { importBookings } from './importBookings.js';
+import { runImportTransaction } from './importTransaction.js';
 import { joinSentences } from './notices.js';
 
 /** Stores the bookings of a photo. The user has just confirmed them, so they date from now. */
-export function saveImportedBookings({ firestore }, { tripId, userId, bookings }) {
+export async function saveImportedBookings({ firestore }, { tripId, userId, bookings }) {
+  // Checked again in the transaction; this keeps a non-member from taking the trip's lease.
+  await requireMember(firestore, { tripId, userId });
   const request = {
     tripId,
     userId,
@@ -15,7 +19,7 @@ export function saveImportedBookings({ firestore }, { tripId, userId, bookings }
       isCancelled: false,
     })),
   };
-  return firestore.runTransaction(async (transaction) => {
+  return runImportTransaction(firestore, tripId, async (transaction) => {
     const result = await importBookings(firestore, transaction, request);
     return {
       bookingIds: result.bookings.map(({ id }) => id),

@@ -1,6 +1,7 @@
 import { logger } from 'firebase-functions/v2';
 import { needsReview } from '../../domain/importPlan.js';
 import { importBookings } from '../imports/importBookings.js';
+import { runImportTransaction } from '../imports/importTransaction.js';
 import { describeReview, joinSentences } from '../imports/notices.js';
 
 const EXTRACTION_TIMEOUT_MS = 60_000;
@@ -52,7 +53,7 @@ function buildItemResult(extraction, { bookings, notices }) {
 export async function processMail(firestore, reference, { item, rawMail, now }) {
   const extraction = await extractBookings(rawMail, { now, attemptCount: item.attemptCount });
   const { bookings, mailDate } = extraction;
-  await firestore.runTransaction(async (transaction) => {
+  await runImportTransaction(firestore, item.tripId, async (transaction) => {
     if ((await transaction.get(reference)).get('state') !== 'processing') return;
     const result = await importBookings(firestore, transaction, {
       tripId: item.tripId,

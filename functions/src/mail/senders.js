@@ -1,5 +1,6 @@
 import { Filter } from 'firebase-admin/firestore';
-import { fromSnapshot, getMembershipId } from '../../domain/documents.js';
+import { fromSnapshot } from '../../domain/documents.js';
+import { getMembershipReference } from '../common/access.js';
 
 /** Returns the membership of the user who has verified the lower-case `address`, or null. */
 export async function findMembershipByAddress(firestore, tripId, address) {
@@ -19,7 +20,7 @@ export async function findMembershipByAddress(firestore, tripId, address) {
   const memberships = await firestore.getAll(
     ...users.docs
       .toSorted((first, second) => isSignInAddress(second) - isSignInAddress(first))
-      .map(({ id }) => firestore.doc(`memberships/${getMembershipId(tripId, id)}`)),
+      .map(({ id }) => getMembershipReference(firestore, { tripId, userId: id })),
   );
   const membership = memberships.find(({ exists }) => exists);
   return membership ? fromSnapshot(membership) : null;
