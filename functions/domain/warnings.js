@@ -1,12 +1,20 @@
 import { isTransportLeg } from './booking.js';
 import { getComparisonKey } from './text.js';
-import { addDays, getMinutesBetween, isTimeZone, listNights, toLocal } from './time.js';
+import {
+  DAY_MS,
+  getMinutesBetween,
+  getUtcOffsetMinutes,
+  HOUR_MS,
+  isTimeZone,
+  listNights,
+  MINUTE_MS,
+} from './time.js';
 
 /** A connection with a shorter gap is tight. */
 export const MIN_CONNECTION_MINUTES = 60;
 
-// A leg covers the preceding night only if it arrives later than this wall-clock time.
-const NIGHT_END_TIME = '04:00';
+// A leg covers the preceding night only if it arrives later than 04:00.
+const NIGHT_END_MS = 4 * HOUR_MS;
 
 function compareStrings(first, second) {
   if (first === second) return 0;
@@ -81,23 +89,29 @@ function findOverlappingPairs(stays) {
   return pairs;
 }
 
-/** The nights that each booking covers, as `{ startDate, endDate }` with `endDate` excluded. */
+function getEpochDay(date) {
+  return Date.parse(date) / DAY_MS;
+}
+
+/** The wall-clock time of `instant` in `timeZone`, as milliseconds since 1970-01-01T00:00. */
+function getWallClockMs(instant, timeZone) {
+  return Date.parse(instant) + getUtcOffsetMinutes(instant, timeZone) * MINUTE_MS;
+}
+
+/** The nights that each booking covers, in days since 1970-01-01, with `endDay` excluded. */
 function listCoveredRanges(bookings) {
   const stayRanges = listStays(bookings).map(({ details }) => ({
-    startDate: details.checkIn,
-    endDate: details.checkOut,
+    startDay: getEpochDay(details.checkIn),
+    endDay: getEpochDay(details.checkOut),
   }));
   // The security rules check only the syntax of a zone name, so a stored one may be unknown.
   const legRanges = listLegs(bookings)
     .filter(({ endAt, startTz, endTz }) => endAt && isTimeZone(startTz) && isTimeZone(endTz))
-    .map(({ startAt, startTz, endAt, endTz }) => {
-      const arrival = toLocal(endAt, endTz);
-      return {
-        startDate: toLocal(startAt, startTz).date,
-        endDate: arrival.time > NIGHT_END_TIME ? arrival.date : addDays(arrival.date, -1),
-      };
-    });
-  return [...stayRanges, ...legRanges].sort((a, b) => compareStrings(a.startDate, b.startDate));
+    .map(({ startAt, startTz, endAt, endTz }) => ({
+      startDay: Math.floor(getWallClockMs(startAt, startTz) / DAY_MS),
+      endDay: Math.ceil((getWallClockMs(endAt, endTz) - NIGHT_END_MS) / DAY_MS) - 1,
+    }));
+  return [...stayRanges, ...legRanges].sort((a, b) => a.startDay - b.startDay);
 }
 
 function findMissingNights(trip, bookings) {
@@ -106,8 +120,9 @@ function findMissingNights(trip, bookings) {
   const missingNights = [];
   let rangeIndex = 0;
   for (const night of listNights(trip.startDate, trip.endDate)) {
-    while (rangeIndex < ranges.length && ranges[rangeIndex].endDate <= night) rangeIndex++;
-    const isCovered = rangeIndex < ranges.length && ranges[rangeIndex].startDate <= night;
+    const day = getEpochDay(night);
+    while (rangeIndex < ranges.length && ranges[rangeIndex].endDay <= day) rangeIndex++;
+    const isCovered = rangeIndex < ranges.length && ranges[rangeIndex].startDay <= day;
     if (!isCovered) missingNights.push(night);
   }
   return missingNights;

@@ -59,9 +59,9 @@ describe('reading', () => {
 
 describe('creating', () => {
   test('members create their own bookings', async () => {
-    const create = (client, createdBy) =>
+    const createDocument = (client, createdBy) =>
       client.collection('bookings').add(buildDocument({ createdBy }));
-    expect(await listAllowedRoles(create)).toEqual(MEMBER_ROLES);
+    expect(await listAllowedRoles(createDocument)).toEqual(MEMBER_ROLES);
   });
 
   test.each([buildHotel({ checkInTime: '15:00' }), buildTrain({ seats: ['41'] }), buildCar()])(

@@ -28,9 +28,10 @@ test('only the organizer edits a trip', async () => {
 });
 
 test('nobody lists, creates or deletes trips', async () => {
-  const create = (client, ownerId) => client.collection('trips').add({ name: 'Porto', ownerId });
+  const createDocument = (client, ownerId) =>
+    client.collection('trips').add({ name: 'Porto', ownerId });
   expect(await listAllowedRoles((client) => client.collection('trips').get())).toEqual([]);
-  expect(await listAllowedRoles(create)).toEqual([]);
+  expect(await listAllowedRoles(createDocument)).toEqual([]);
   expect(await listAllowedRoles((client) => client.doc(path).delete())).toEqual([]);
 });
 

@@ -24,9 +24,9 @@ describe('users', () => {
   beforeEach(() => admin.firestore.doc(path).set(profile));
 
   test('only its user reads or updates a profile', async () => {
-    const rename = (client) => client.doc(path).update({ displayName: 'Ana' });
+    const renameUser = (client) => client.doc(path).update({ displayName: 'Ana' });
     expect(await listAllowedRoles((client) => client.doc(path).get())).toEqual(['owner']);
-    expect(await listAllowedRoles(rename)).toEqual(['owner']);
+    expect(await listAllowedRoles(renameUser)).toEqual(['owner']);
   });
 
   test('nobody lists, creates or deletes profiles', async () => {

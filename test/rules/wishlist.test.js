@@ -40,14 +40,15 @@ describe('wishItems', () => {
   });
 
   test('members create their own ideas', async () => {
-    const create = (client, authorId) => client.collection('wishItems').add({ ...wish, authorId });
-    expect(await listAllowedRoles(create)).toEqual(MEMBER_ROLES);
+    const createDocument = (client, authorId) =>
+      client.collection('wishItems').add({ ...wish, authorId });
+    expect(await listAllowedRoles(createDocument)).toEqual(MEMBER_ROLES);
   });
 
   test('only the author writes an existing idea', async () => {
-    const overwrite = (client, authorId) => client.doc(path).set({ ...wish, authorId });
+    const overwriteWish = (client, authorId) => client.doc(path).set({ ...wish, authorId });
     expect(await listAllowedRoles((client) => client.doc(path).set(wish))).toEqual(['owner']);
-    expect(await listAllowedRoles(overwrite)).toEqual(['owner']);
+    expect(await listAllowedRoles(overwriteWish)).toEqual(['owner']);
   });
 
   test('an idea cannot move into another trip', async () => {
@@ -86,9 +87,9 @@ describe('votes', () => {
 
   test('only the voter withdraws a vote, and can replay the withdrawal', async () => {
     await writeVote(clients.owner, 'owner');
-    const withdraw = (client) => client.doc(`${path}/votes/owner`).delete();
-    expect(await listAllowedRoles(withdraw)).toEqual(['owner']);
-    expect(await listAllowedRoles(withdraw)).toEqual(['owner']);
+    const withdrawVote = (client) => client.doc(`${path}/votes/owner`).delete();
+    expect(await listAllowedRoles(withdrawVote)).toEqual(['owner']);
+    expect(await listAllowedRoles(withdrawVote)).toEqual(['owner']);
   });
 
   test('members query the votes of their trip, and nobody queries all votes', async () => {

@@ -1,7 +1,7 @@
 // One-time codes that prove control of an email address. A `challenge` is `{ email }` for signing
 // in, or `{ email, userId }` for adding a forwarding address to that user's account.
 import { randomBytes, randomInt } from 'node:crypto';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/v2';
 import { SIGN_IN_CODE_LIMITS } from '../../domain/limits.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { createRefusal } from '../common/callable.js';

@@ -22,9 +22,9 @@ function haveDatesChanged({ before, after }) {
 export function createBookingFunctions(context) {
   // An instance handles many events at once. Queued by trip, the first event of a burst recomputes
   // and the rest find their change already reflected.
-  const enqueue = createKeyedQueue();
+  const enqueueTask = createKeyedQueue();
   const enqueueRefresh = (tripId, changeTime) =>
-    enqueue(tripId, () => refreshWarnings(context, { tripId, changeTime }));
+    enqueueTask(tripId, () => refreshWarnings(context, { tripId, changeTime }));
 
   return {
     updateMemberBooking: defineCallable(editInput, (input) => updateMemberBooking(context, input)),

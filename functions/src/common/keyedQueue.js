@@ -1,7 +1,7 @@
-/** Returns `enqueue(key, task)`, which runs `task` once the earlier tasks of `key` have settled. */
+/** Returns `enqueueTask(key, task)`, which runs `task` once the earlier tasks of `key` have settled. */
 export function createKeyedQueue() {
   const lastResults = new Map();
-  return async function enqueue(key, task) {
+  return async function enqueueTask(key, task) {
     const result = Promise.allSettled([lastResults.get(key)]).then(() => task());
     lastResults.set(key, result);
     try {

@@ -19,7 +19,10 @@ main { display: grid; gap: 20px; width: 100%; max-width: 400px; }
 }
 .label, dt { font-size: 12px; font-weight: 700; letter-spacing: 0.1em; text-transform: uppercase; }
 .label { color: #e8c76b; }
-h1 { margin: 8px 0; font-size: 34px; font-weight: 800; line-height: 1.12; letter-spacing: -0.03em; }
+h1 {
+  margin: 8px 0; font-size: clamp(26px, 8.5vw, 34px); font-weight: 800; line-height: 1.12;
+  letter-spacing: -0.03em;
+}
 dl {
   display: flex; flex-wrap: wrap; justify-content: space-between; gap: 16px 24px;
   margin-top: 24px; padding-top: 20px; border-top: 1px dashed #ffffff33;
