@@ -59,7 +59,7 @@ function createFlightMode(page) {
       if (!scoresByKey.has(key)) {
         const end = { time: arrival.value };
         const routes = listPlausibleRoutes(origin.candidates, destination.candidates, start, end);
-        scoresByKey.set(key, routes.length > 0 ? 1 : -2);
+        scoresByKey.set(key, routes.length > 0 ? 1 : -1);
       }
       return scoresByKey.get(key);
     },
@@ -94,7 +94,7 @@ function chooseAirports(leg, mentions) {
 function isFlight(page, leg) {
   const hasCodes = leg.origin?.isCode && leg.destination?.isCode;
   const hasRoute = leg.origin && leg.destination;
-  const hasOwnNumber = leg.number && !leg.number.source.train;
+  const hasOwnNumber = leg.number && leg.number.source.train?.weight !== 1;
   if (!hasRoute && !(leg.number?.weight >= 0.8 && countPageTopic(page, 'flight') > 0)) return false;
   if (!leg.number && !(leg.arrival || hasCodes)) return false;
   const bonus = (hasOwnNumber ? 6 * leg.number.weight : 0) + (hasCodes && leg.number ? 8 : 0);

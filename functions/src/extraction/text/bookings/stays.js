@@ -135,12 +135,8 @@ export function readStays(page, usedTokens) {
   if (countPageTopic(page, 'hotel') === 0) return [];
   const periods = listPeriods(page, usedTokens).filter((period) => isStay(page, period));
   return periods.map(({ checkIn, checkOut, isCertain, range, sections }) => {
-    const address = findAddress(page, range);
-    const { name, isDoubtful } = findStayName(page, {
-      range,
-      address,
-      isShared: periods.length > 1,
-    });
+    const { name, cells, isDoubtful } = findStayName(page, range, periods.length > 1);
+    const address = findAddress(page, range, cells);
     return {
       type: 'hotel',
       range,
@@ -153,7 +149,7 @@ export function readStays(page, usedTokens) {
         date: checkOut.value,
         time: findTime(page, sections?.end, checkOut, 'checkOut', true),
       },
-      details: { name, address: address?.text },
+      details: { name, address },
       locationHints: [page.subject.text],
       doubtfulFields: listDoubtfulFields({
         name: isDoubtful,

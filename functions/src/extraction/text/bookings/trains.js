@@ -32,13 +32,13 @@ function isTrain(page, leg) {
   const hasRoute = leg.origin && leg.destination && leg.weight >= MIN_PLACE_WEIGHT;
   const hasStrongRoute = leg.weight >= MIN_CERTAIN_PLACE_WEIGHT;
   if (!hasRoute || !(hasStrongRoute || leg.number || leg.arrival)) return false;
-  return isAbout(page, leg, 'train', leg.number ? 5 : 0);
+  return isAbout(page, leg, 'train', leg.number?.weight === 1 ? 5 : 0);
 }
 
 /** Returns the trains of `page` as `{ type, range, tokens, ...draft fields }`. */
 export function readTrains(page, usedTokens) {
   const hasTrainNumber = listTokens(page.cells, 'number').some(
-    (t) => t.train && !usedTokens.has(t),
+    (t) => t.train?.weight === 1 && !usedTokens.has(t),
   );
   if (!hasTrainNumber && countPageTopic(page, 'train') === 0) return [];
   const listPlaces = (cell) => listStationMentions(page, cell);

@@ -30,28 +30,37 @@ export function isAddressCell(cell) {
   return isAddress && listSentenceWords(getCellSpan(cell)).length === 0;
 }
 
-/** Returns `{ cell, text }` of the address that belongs to the booking at `range`, or undefined. */
-export function findAddress(page, range) {
-  const isAddressLabel = (kinds) => kinds.includes('address') || kinds.join() === 'location';
-  const labelled = listFieldValues(page.cells, isAddressLabel).filter(
-    (span) => span.cell.words.length > 1,
-  );
-  const unlabelled = page.cells.filter(isAddressCell).map(getCellSpan);
-  const nearby = [...labelled, ...unlabelled].filter(
-    (span) => getLineDistance(span, range) <= MAX_LINE_DISTANCE,
-  );
-  const nearest = findBest(
-    nearby,
-    (span) => (labelled.includes(span) ? 10 : 0) - getLineDistance(span, range),
-  );
-  if (!nearest) return undefined;
-  const above = nearest.cell.left ?? nearest.cell.line.previous?.cells.at(-1);
-  const first = nearest.start === 0 && above && isAddressCell(above) ? getCellSpan(above) : nearest;
-  const next = first.cell.right ?? first.cell.line.next?.cells.at(-1);
+function isAddressLabel(kinds) {
+  return kinds.includes('address') || kinds.join() === 'location';
+}
+
+/** Joins the address at `span` with its other line or cell. */
+function readAddress(span) {
+  const { cell } = span;
+  const before = cell.left ?? cell.line.previous?.cells.at(-1);
+  const first = span.start === 0 && before && isAddressCell(before) ? getCellSpan(before) : span;
+  const after = first.cell.right ?? first.cell.line.next?.cells.at(-1);
   const { kinds, value } = splitLeadingLabels(first);
-  const parts = [
-    getSpanText(kinds.includes('location') || kinds.includes('address') ? value : first),
-    ...(next && isAddressCell(next) ? [next.text] : []),
-  ];
-  return { cell: first.cell, text: parts.join(', ').replace(TRAILING_PHONE, '') };
+  const parts = [getSpanText(isAddressLabel(kinds) ? value : first)];
+  if (after && isAddressCell(after)) parts.push(after.text);
+  return parts.join(', ').replace(TRAILING_PHONE, '');
+}
+
+/** Returns the address under one of `nameCells`, or else the one nearest to `range`. */
+export function findAddress(page, range, nameCells) {
+  const isUnderName = ({ cell }) => nameCells.some(({ line }) => line.next === cell.line);
+  const labelled = listFieldValues(page.cells, isAddressLabel).filter(
+    ({ cell }) => cell.words.length > 1,
+  );
+  const spans = [...labelled, ...page.cells.filter(isAddressCell).map(getCellSpan)].filter(
+    (span) => isUnderName(span) || getLineDistance(span, range) <= MAX_LINE_DISTANCE,
+  );
+  const best = findBest(
+    spans,
+    (span) =>
+      (isUnderName(span) ? 30 : 0) +
+      (labelled.includes(span) ? 10 : 0) -
+      getLineDistance(span, range),
+  );
+  return best && readAddress(best);
 }

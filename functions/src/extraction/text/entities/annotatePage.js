@@ -12,6 +12,8 @@ const MAX_HEADING_WORD_COUNT = 5;
 const MAX_SUPERSEDED_LINE_COUNT = 14;
 // Example: "7".
 const DIGIT = /\d/;
+// Example: "24:00".
+const END_OF_DAY = /\b24:00\b/;
 
 function hasHeadingKind(line, kind) {
   const [cell] = line.cells;
@@ -68,6 +70,7 @@ function findTrailingRole(token) {
 
 /** The hours in which a ticket is valid are not the times of a train. */
 function isValidityPeriod(cell) {
+  if (cell.line.cells.some(({ text }) => END_OF_DAY.test(text))) return true;
   return (
     findLabelKind(cell.tokens[0], ['validity']) !== undefined ||
     cell.labels[0]?.values.includes('validity')

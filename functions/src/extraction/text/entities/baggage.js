@@ -1,6 +1,6 @@
 import { findLabelKind, splitAtColon } from '../page/labels.js';
 import { createListMatcher } from '../page/phrases.js';
-import { getCellSpan, getSpanText, matchSpans } from '../page/spans.js';
+import { getCellSpan, getSpanText, matchSpans, trimSpan } from '../page/spans.js';
 import { SALES_WORDS } from '../vocabulary/names.js';
 
 const MAX_WORD_COUNT = 16;
@@ -28,7 +28,7 @@ function readAllowance(cell) {
   const isLabelled = namesBaggage || findLabelKind({ ...value, kind: 'baggage' }, ['baggage']);
   if (!isLabelled && !PIECE_COUNT.test(cell.folded)) return undefined;
   const isCabin = CABIN_BAGGAGE.test(`${cell.left?.folded ?? ''} ${cell.folded}`);
-  return { ...value, value: isCabin ? cell.text : getSpanText(value), isCabin };
+  return { ...value, value: isCabin ? cell.text : getSpanText(trimSpan(value)), isCabin };
 }
 
 /** Returns the spans that state a baggage allowance. Cabin bags count only when no other does. */

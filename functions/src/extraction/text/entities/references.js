@@ -41,6 +41,7 @@ function weighLabel(span) {
     !isFirstWord && DIGIT.test(getSpanText(span)) && findLabelKind(span, ['reference', 'booking']);
   if (kinds.includes('other') && kinds.length > 1 && !kinds.includes('reference')) return 0;
   const weight = Math.max(0, ...kinds.map((kind) => KIND_WEIGHTS[kind] ?? 0));
+  if (weight === KIND_WEIGHTS.ticket && !DIGIT.test(getSpanText(span))) return 0;
   if (weight > 0 || kinds.includes('other')) return weight;
   const above = isFirstWord && findAlignedCell(span.cell, span.cell.line.previous);
   if (above && above.labelKinds.includes('reference')) return 1.5;

@@ -27,14 +27,15 @@ function hasLabelNearby(cell, kind) {
   );
 }
 
-/** An unlabelled seat counts below a seat, or beside a passenger's name. */
+/** An unlabelled seat counts below a seat, or in a table whose heading mentions seats. */
 function isAircraftSeat(span, acceptedSeats) {
   const kind = findLabelKind({ ...span, kind: 'seat' }, ['seat', ...RIVAL_KINDS]);
   if (kind) return kind === 'seat';
   const { line } = span.cell;
   const continuesList = [line, line.previous].includes(acceptedSeats.at(-1)?.cell.line);
   const isLastWord = span.end === span.cell.text.length;
-  return isLastWord && (continuesList || line.cells.some((cell) => cell.isTraveler));
+  const isOwnCell = isLastWord && span.start === 0 && line.cells.length > 1;
+  return (isLastWord && continuesList) || (isOwnCell && hasLabelNearby(span.cell, 'seat'));
 }
 
 /** Returns the spans of the flight seats in `page`, each with its `value`. */

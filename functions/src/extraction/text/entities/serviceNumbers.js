@@ -2,7 +2,7 @@
 import { getAirline } from '../../../../domain/airlines.js';
 import { findLabelKind, listAdjacentKinds } from '../page/labels.js';
 import { createListMatcher, parsePhraseList } from '../page/phrases.js';
-import { claimToken, getSpanText, listSpanWords, matchSpans } from '../page/spans.js';
+import { claimToken, getSpanText, listSpanWords, listTokens, matchSpans } from '../page/spans.js';
 import { findPageAirline, listAirlineNames } from './airlines.js';
 
 // Example: "TP 1351", "U2-8714" or "EZY871".
@@ -14,6 +14,10 @@ const BARE_NUMBER = /(?<![a-z\d.,:/+€$£-])(?<digits>\d{1,6})(?![a-z\d]|[.,:]\
 const AIRCRAFT_TYPE = /^(?:a ?[23]\d\d|b ?7\d\d|e ?[12]\d\d|q ?400)$/;
 // Example: "O" in "LH4O0".
 const OCR_DIGIT = /(?<=\b[a-z]{2} ?\d{1,3})[oil](?=\d{0,2}\b)/g;
+// Example: " Inc " or " #" between an airline's name and a number.
+const NAME_GAP = /^(?: (?:inc|ltd|airlines?|airways)\.?)? #?$/;
+// Example: "R " or "Sp " before the number of a regional train.
+const SHORT_CATEGORY = /(?<![a-z\d.])(?<category>[a-z]{1,2}) ?$/;
 const OCR_DIGITS = { o: '0', i: '1', l: '1' };
 const MAX_FLIGHT_DIGIT_COUNT = 4;
 
@@ -43,7 +47,9 @@ function weighCodedFlight(page, span, kinds) {
   const { carrier, gap, digits } = span.groups;
   const isKnown = Boolean(getAirline(carrier.toUpperCase()));
   const isCapitalized = getSpanText(span).startsWith(carrier.toUpperCase()) && page.hasMixedCase;
-  const isWord = gap && WORD_CODES.has(carrier) && !isCapitalized;
+  const isInCapitals = span.cell.text === span.cell.text.toUpperCase();
+  const isWord =
+    gap && WORD_CODES.has(carrier) && (!isCapitalized || (isInCapitals && span.start > 0));
   if (digits.length > MAX_FLIGHT_DIGIT_COUNT || (carrier.length === 3 && !isKnown)) return 0;
   if (AIRCRAFT_TYPE.test(span.cell.folded.slice(span.start, span.end))) return 0;
   if (kinds.includes('flight') && !kinds.includes('reference')) {
@@ -78,14 +84,29 @@ function readBareFlight(page, span) {
   // "Flight 1" and "Flight 2" number the legs.
   if (groups.digits.length < 2) return undefined;
   const names = listAirlineNames(cell).filter(({ end }) => end <= start);
+  const name = names.at(-1);
   const isNamed =
-    names.at(-1)?.end === start - 1 && (names.at(-1).start === 0 || cell.words.length < 7);
+    name &&
+    NAME_GAP.test(cell.folded.slice(name.end, start)) &&
+    (name.start === 0 || cell.words.length < 7);
   const codeCell = isAlone(span) && cell.left?.text.length === 2 ? cell.left : undefined;
   const codedAirline = codeCell && getAirline(codeCell.text.toUpperCase());
   if (!isLabelled && !isNamed && !codedAirline) return undefined;
   const airline = codedAirline ?? names.at(-1)?.airline ?? findPageAirline(page, cell);
   const value = airline ? formatFlight(airline.iata, groups.digits) : null;
-  return { value, weight: isLabelled ? 0.8 : 0.6 };
+  return { value, weight: isLabelled || name?.start === 0 ? 0.8 : 0.6 };
+}
+
+/** Reads a number whose category is not listed, such as "Os 9012", on a row with a time. */
+function readUnlistedTrain(span) {
+  const { cell, end, groups } = span;
+  const match = SHORT_CATEGORY.exec(cell.folded.slice(0, end - groups.digits.length));
+  if (!match || groups.digits.length < 2 || listTokens(cell.line.cells, 'time').length === 0)
+    return undefined;
+  const { category } = match.groups;
+  const isWord = WORD_CODES.has(category) || cell.labels.some(({ key }) => key === category);
+  if (isWord || end < cell.text.length) return undefined;
+  return { start: match.index, train: { value: cell.text.slice(match.index, end), weight: 0.5 } };
 }
 
 /** Reads "ICE 597" and "Train no: 9001". The result may start earlier than the digits. */
@@ -108,7 +129,8 @@ function readTrain(span) {
   }
   const kinds = listAdjacentKinds(span);
   const isWord = WORD_CODES.has(span.groups.carrier) || span.groups.carrier === 'n';
-  if (!kinds.includes('train') || kinds.includes('reference') || isWord) return undefined;
+  if (kinds.includes('reference') || isWord) return undefined;
+  if (!kinds.includes('train')) return readUnlistedTrain(span);
   if (getSpanText(span).length < 2) return undefined;
   return { start: span.start, train: { value: getSpanText(span), weight: 1 } };
 }

@@ -134,7 +134,7 @@ export function listStationMentions(page, cell) {
       const hasKind = (kind) => kinds.includes(kind);
       return ROUTE_KINDS.some(hasKind)
         ? !hasKind('name')
-        : ![...OTHER_KINDS, 'other'].some(hasKind);
+        : ![...OTHER_KINDS, 'other', 'unknown'].some(hasKind);
     })
     .map((span) => ({
       ...span,

@@ -18,7 +18,11 @@ function isSummary(mode, leg, legs) {
   const others = legs.filter((other) => other !== leg);
   const first = others.find(
     (other) =>
-      isSameDeparture(mode, leg, other) && !isSamePlace(mode, leg.destination, other.destination),
+      (isSameDeparture(mode, leg, other) ||
+        (!leg.number &&
+          leg.start.date === other.start.date &&
+          isSamePlace(mode, leg.origin, other.origin))) &&
+      !isSamePlace(mode, leg.destination, other.destination),
   );
   const last = others.find(
     (other) =>

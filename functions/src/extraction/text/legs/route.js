@@ -47,7 +47,8 @@ export function readRoute(mentions, times, mode) {
   const ranked = groups.toSorted((first, second) => second.weight - first.weight);
   const [first, second] = groups.filter((group) => ranked.indexOf(group) < 2);
   if (!second) {
-    const isDestination = first && countRole(first, 'arrival') > 0;
+    const isBetweenTimes = first?.place.row > times.departure?.row;
+    const isDestination = first && (countRole(first, 'arrival') > 0 || isBetweenTimes);
     return { [isDestination ? 'destination' : 'origin']: first?.place, score: 0 };
   }
 

@@ -4,21 +4,28 @@ import { findBest } from '../page/spans.js';
 
 const MINUTES_PER_DAY = 24 * 60;
 const MAX_ARRIVAL_DAY_OFFSET = 3;
+// A duration differs from the difference of two local times by the offset between their zones.
+const ZONE_OFFSET_MINUTES = [-60, 0, 60];
+const SCORES = {
+  arrival: 6,
+  labelledTime: 0.3,
+  reversedTimes: -3,
+  extraTime: -1.5,
+  extraLabelledTime: -4,
+  dateAbove: 1.8,
+  dateBelow: 1.3,
+  arrivalDate: 0.2,
+  conflictingDate: -3,
+};
 
 function toMinutes({ value }) {
   return Number(value.slice(0, 2)) * 60 + Number(value.slice(3));
 }
 
-function listDistinct(tokens) {
-  return tokens.filter(
-    (token, index) =>
-      !tokens
-        .slice(0, index)
-        .some(
-          ({ value, role }) =>
-            value === token.value && (!role || !token.role || role === token.role),
-        ),
-  );
+function listDistinctTimes(times) {
+  const isSame = (first, second) =>
+    first.value === second.value && (!first.role || !second.role || first.role === second.role);
+  return times.filter((time) => times.find((other) => isSame(time, other)) === time);
 }
 
 /** Drops an unlabelled "02:40" that is the difference of the two other times. */
@@ -26,79 +33,80 @@ function dropDuration(times) {
   if (times.length !== 3) return times;
   const duration = times.find((candidate) => {
     const [start, end] = times.filter((time) => time !== candidate).map(toMinutes);
-    const error = ((end - start + MINUTES_PER_DAY) % MINUTES_PER_DAY) - toMinutes(candidate);
-    return !candidate.role && [-60, 0, 60].includes(error);
+    const difference = (end - start + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+    return !candidate.role && ZONE_OFFSET_MINUTES.includes(difference - toMinutes(candidate));
   });
   return times.filter((time) => time !== duration);
 }
 
 /** Returns `{ departure, arrival, score }` for the time tokens of a leg. */
 export function readTimes(tokens) {
-  const times = dropDuration(listDistinct(tokens));
-  const unlabelled = times.filter((time) => !time.role);
-  const departure = times.find((time) => time.role === 'departure') ?? unlabelled.shift();
-  const followsDeparture = (time) => time.index > departure?.index;
-  const arrival =
-    times.find((time) => time.role === 'arrival') ?? unlabelled.find(followsDeparture);
-  if (!departure) return { score: -2 * times.length };
+  const times = dropDuration(listDistinctTimes(tokens));
+  const findRole = (role) => times.find((time) => time.role === role);
+  const departure = findRole('departure') ?? findRole(undefined);
+  if (!departure) return { score: times.length * SCORES.extraTime };
 
-  const extraTimes = times.filter((time) => time !== departure && time !== arrival);
-  const isReversed = arrival && !followsDeparture(arrival) && arrival.row !== departure.row;
-  const labelledCount = [departure, arrival].filter((time) => time?.role).length;
+  const follows = (time) => time.index > departure.index;
+  const arrival = findRole('arrival') ?? times.find((time) => !time.role && follows(time));
+  const getTimeScore = (time) => {
+    if (time === departure || time === arrival) return time.role ? SCORES.labelledTime : 0;
+    return time.role ? SCORES.extraLabelledTime : SCORES.extraTime;
+  };
+  const isReversed = arrival && !follows(arrival) && arrival.row !== departure.row;
   const score =
-    (arrival ? 6 : 0) +
-    0.3 * labelledCount -
-    (isReversed ? 3 : 0) -
-    extraTimes.reduce((total, time) => total + (time.role ? 4 : 1.5), 0);
+    (arrival ? SCORES.arrival : 0) +
+    (isReversed ? SCORES.reversedTimes : 0) +
+    times.reduce((total, time) => total + getTimeScore(time), 0);
   return { departure, arrival, score };
 }
 
-/** Returns `{ startDate, endDate, score }` for the date tokens of a leg. */
-export function readDates(tokens, { departure, arrival }) {
-  if (tokens.length === 0) return { score: 0 };
-  const belongsToArrival = (date) =>
-    date.role === 'arrival' || (arrival && date.row === arrival.row && date.row !== departure.row);
-  const anchor = departure ?? tokens[0];
-  const startDate = findBest(
-    tokens.filter((date) => !belongsToArrival(date) || tokens.length === 1),
-    (date) => {
-      const isSameRow = date.row === anchor.row;
-      const distance = Math.abs(date.index - anchor.index);
-      const isFirstOfRow = tokens.find(({ row }) => row === date.row) === date;
-      return (
-        (date.role === 'departure' ? 20 : 0) +
-        (isSameRow ? 20 : 0) +
-        (isFirstOfRow ? 10 : 0) +
-        (date.index < anchor.index ? 10 - distance / 10 : -distance / 10) +
-        (date === tokens[0] &&
-        arrival?.index === anchor.index + 1 &&
-        tokens[1]?.index === date.index + 1
-          ? 1
-          : 0)
-      );
-    },
-  );
+function belongsToArrival(date, { departure, arrival }) {
+  return date.role === 'arrival' || (date.row === arrival?.row && date.row !== departure.row);
+}
+
+/** Prefers the labelled date, then one on the departure's row, then the nearest one above. */
+function chooseStartDate(dates, times) {
+  const { departure = dates[0], arrival } = times;
+  const [first, second] = dates;
+  const isOvernightPair =
+    arrival?.value < departure.value &&
+    dates.length === 2 &&
+    getDaysBetween(first.value, second.value) === 1;
+  if (isOvernightPair && second.role !== 'departure') return first;
+
+  const candidates = dates.length === 1 ? dates : dates.filter((d) => !belongsToArrival(d, times));
+  return findBest(candidates, (date) => {
+    const isFirstOfRow = dates.find(({ row }) => row === date.row) === date;
+    return (
+      (date.role === 'departure' ? 200 : 0) +
+      (date.row === departure.row ? 200 : 0) +
+      (isFirstOfRow ? 100 : 0) +
+      (date.index < departure.index ? 100 : 0) -
+      Math.abs(date.index - departure.index)
+    );
+  });
+}
+
+function isArrivalDate(date, startDate, times) {
+  const { departure, arrival } = times;
+  if (!arrival || date.index < startDate.index) return false;
+  const dayOffset = getDaysBetween(startDate.value, date.value);
+  if (dayOffset < -1 || dayOffset > MAX_ARRIVAL_DAY_OFFSET) return false;
+  const isBesideArrival = belongsToArrival(date, times) || date.row <= arrival.row + 1;
+  return isBesideArrival || arrival.value < departure.value;
+}
+
+/** Returns `{ startDate, endDate, isArrivalDay, score }` for the date tokens of a leg. */
+export function readDates(dates, times) {
+  const startDate = dates.length > 0 && chooseStartDate(dates, times);
   if (!startDate) return { score: 0 };
 
-  const isArrivalDate = (date) => {
-    const offset = getDaysBetween(startDate.value, date.value);
-    const staysOnDay = !belongsToArrival(date) && arrival?.value > departure?.value;
-    const isNear = offset >= -1 && offset <= MAX_ARRIVAL_DAY_OFFSET;
-    return (
-      arrival &&
-      date.index > startDate.index &&
-      isNear &&
-      !(staysOnDay && date.row > arrival.row + 1)
-    );
-  };
-  const otherDates = tokens.filter((date) => date.value !== startDate.value);
-  const endDate = otherDates.find(isArrivalDate);
+  const otherDates = dates.filter((date) => date.value !== startDate.value);
+  const endDate = otherDates.find((date) => isArrivalDate(date, startDate, times));
   const conflictCount = otherDates.filter((date) => date.value !== endDate?.value).length;
-  const precedesDeparture = startDate.row <= anchor.row;
-  return {
-    startDate,
-    endDate,
-    isArrivalDay: belongsToArrival(startDate),
-    score: (precedesDeparture ? 1.8 : 1.3) + (endDate ? 0.2 : 0) - 3 * conflictCount,
-  };
+  const score =
+    (startDate.row > times.departure?.row ? SCORES.dateBelow : SCORES.dateAbove) +
+    (endDate ? SCORES.arrivalDate : 0) +
+    conflictCount * SCORES.conflictingDate;
+  return { startDate, endDate, isArrivalDay: belongsToArrival(startDate, times), score };
 }

@@ -25,7 +25,7 @@ function scoreShape(run, before, after) {
   const [first, last] = [run[0], run.at(-1)];
   const cutCost = (outside, inside) => {
     if (outside?.row !== inside.row) return 0;
-    return outside.cell === inside.cell ? 0.8 : 0.5;
+    return outside.kind === 'number' || outside.kind === 'time' ? 2 : 1;
   };
   const firstValueIndex = run.findIndex(({ kind }) => kind === 'time' || kind === 'place');
   const innerHeadings = run.filter(

@@ -30,15 +30,25 @@ const matchLabels = createPhraseMatcher(listVocabularyEntries(LABELS));
 const matchTopics = createPhraseMatcher(listVocabularyEntries(TOPICS));
 
 /** Returns the label kinds of a text that is nothing but a label, and otherwise an empty list. */
-function listLabelKinds(text, words, labels) {
+function listLabelKinds(text, allWords, labels) {
+  const isRemark = ({ start }) => text.lastIndexOf('(', start) > text.lastIndexOf(')', start);
+  const words = allWords.filter(
+    (word) =>
+      !isRemark(word) ||
+      DIGIT.test(text) ||
+      !labels.some(({ values }) => values.includes('name') || values.includes('traveler')),
+  );
   if (words.length > MAX_LABEL_WORD_COUNT) return [];
-  const kinds = labels.flatMap((label) => label.values).filter((kind) => kind !== 'filler');
+  const kinds = labels
+    .filter((label) => !isRemark(label))
+    .flatMap((label) => label.values)
+    .filter((kind) => kind !== 'filler');
   const isNumbered = kinds.includes('traveler') || kinds.includes('flight');
   const isCovered = (word) =>
     labels.some(({ start, end }) => start <= word.start && word.end <= end) ||
     (isNumbered && ORDINAL.test(word.text));
   if (words.every(isCovered)) return kinds;
-  return text.endsWith(':') && !DIGIT.test(text) ? [...kinds, 'other'] : [];
+  return text.endsWith(':') && !DIGIT.test(text) ? [...kinds, 'unknown'] : [];
 }
 
 /** Analyses one piece of text. `tokens` later receives its dates, times and service numbers. */

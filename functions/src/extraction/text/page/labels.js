@@ -49,7 +49,11 @@ export function findHeaderCell(cell) {
 function hasValueBeside(labelCell) {
   const { right, line, text } = labelCell;
   if (!right || line.isHeader || isLabelCell(right)) return false;
-  return text.endsWith(':') || right.tokens.length > 0;
+  const isTwoColumnList =
+    line.cells.length === 2 &&
+    line.previous?.cells.length === 2 &&
+    isLabelCell(line.previous.cells[0]);
+  return text.endsWith(':') || right.tokens.length > 0 || isTwoColumnList;
 }
 
 function findInlineKind(span, acceptedKinds) {

@@ -7,6 +7,10 @@ export function getSpanText({ cell, start, end }) {
   return cell.text.slice(start, end);
 }
 
+export function getFoldedText({ cell, start, end }) {
+  return cell.folded.slice(start, end);
+}
+
 export function getCellSpan(cell) {
   return { cell, start: 0, end: cell.text.length };
 }

@@ -147,7 +147,7 @@ export const GENERIC_AIRPORT_WORDS = `airport, international, intl, int, l, regi
   aeroporto, luchthaven, internacional, internazionale`;
 
 /** Names of cities and airports that are usually ordinary words or personal names. */
-export const AMBIGUOUS_PLACE_NAMES = `nice, split, male, mobile, page, price, reading, orange, hope
+export const AMBIGUOUS_PLACE_NAMES = `fare, nice, split, male, mobile, page, price, reading, orange, hope
   sale, same, bar, city, central, capital, north, south, east, west, union, liberty, mary, george
   victoria, david, charlotte, regina, alice, florence, lincoln, kennedy, pearson, van, pau, ponce
   leon, leo, rio, bella, lima, angel, natal, salvador, vitoria, palma, porto, colon, una, tours

@@ -88,7 +88,7 @@ const BOOKING_LABELS = {
   ticket: `ticket, tickets, e ticket, eticket, voucher, ticketnummer, fahrkarte, billet, billete
     bilhete, biglietto, jízdenka`,
   traveler: `passenger, passengers, pax, traveler, travelers, traveller, travellers, guest, guests
-    driver, renter, booked by, booked for, prepared for, reserved for, who's going, passagier
+    driver, renter, reservation holder, booked by, booked for, prepared for, reserved for, who's going, passagier
     passagiere, fluggast, fluggäste, fahrgast, reisende, reisender, gast, gäste, gastname, fahrer
     hauptfahrer, mieter, passager, passagers, voyageur, voyageurs, client, conducteur, pasajero
     pasajeros, viajero, viajeros, huésped, huéspedes, titular, cliente, conductor, passageiro
@@ -149,7 +149,7 @@ const GENERAL_LABELS = {
     vía, andén, habitación, noches, vehículo, estado, porta, portão, preço, valor, telefone, linha
     quarto, noites, veículo, viatura, uscita, prezzo, totale, tariffa, binario, camera, notti
     veicolo, stato, prijs, totaal, bedrag, telefoon, spoor, perron, toestel, kamer, nachten
-    voertuig, title, anrede`,
+    voertuig, title, anrede, fee, fees, charge, charges`,
   // Words that may accompany a label without changing what it names.
   filler: `the, your, of, and, s, for, at, on, in, number, no, nr, n, num, code, id, details
     information, info, summary, scheduled, estimated, local, main, lead, primary, first, last, full

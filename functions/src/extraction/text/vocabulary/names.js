@@ -46,7 +46,7 @@ export const PASSENGER_TYPES = `adult, adults, adt, child, chd, infant, youth, s
   erwachsene, kind, adulte, enfant, adulto, adulta, niño, criança, bambino, volwassene`;
 
 export const GREETINGS = `dear, hi, hello, hallo, guten tag, liebe, lieber, sehr geehrter
-  sehr geehrte, bonjour, cher, chère, hola, estimado, estimada, olá, caro, cara, prezado, prezada
+  sehr geehrte, bonjour, cher, chère, hola, estimado, estimada, olá, caro, cara, oi, prezado, prezada
   gentile, ciao, buongiorno, beste, geachte, hoi`;
 
 /** Words of sentences, buttons and fares. No name of a person, station or stay contains one. */
@@ -65,7 +65,8 @@ export const SENTENCE_WORDS = `you, your, we, our, us, is, are, was, has, have, 
   merci, pour, avec, confirmé, confirmée, annulée, classe, prix, billet, durée, correspondance
   voir, gérer, tu, tus, su, sus, está, ha, sido, gracias, por, con, confirmada, confirmado
   confirmación, cancelada, reserva, clase, precio, billete, turista, estándar, directo, duración, ver, sua
-  seu, foi, obrigado, obrigada, confirmação, preço, bilhete, tua, tuo, stata, grazie, confermata
+  seu, foi, gerenciar, gerir, alterar, gestionar, gestisci, verwalten, ändern, beheren, wijzigen
+  obrigado, obrigada, confirmação, preço, bilhete, tua, tuo, stata, grazie, confermata
   conferma, cancellata, prenotazione, prezzo, biglietto, durata, diretto, cambio, je, jouw, uw, wij
   zijn, bedankt, voor, bevestigd, bevestiging, geannuleerd, boeking, reservering, prijs, overstap
   boekingsbevestiging`;

@@ -1,0 +1,84 @@
+import { createListMatcher } from '../page/phrases.js';
+import { getSpanText, listSpanWords, listWithin, splitSpan, trimSpan } from '../page/spans.js';
+import { LODGING_WORDS, PASSENGER_TYPES, PERSON_TITLES } from '../vocabulary/names.js';
+import { isProperName, startsInLowerCase } from './properNames.js';
+
+const MAX_WORD_COUNT = 7;
+const DETAIL_KINDS = ['seat', 'coach', 'ticket', 'baggage'];
+// Example: "; ", " and " or the " 2. " of a numbered list.
+const NAME_SEPARATOR = /;| (?:and|und|et|y|e|en|&|\+) |(?:^| )\d{1,2}(?:[.)]\d?| -) ?(?=[a-z])/g;
+// Example: "," in "Ana Silva, Rui Costa".
+const COMMA = /,/g;
+// Example: " (Adult)" or " - Seat 12A" after a name.
+const NAME_END = / ?[([<·•:]| [-–—] |,? \S{0,20}\d/;
+// Example: "Ana-Maria O'Neil".
+const NAME_CHARACTERS = /^[\p{L} .'’/,-]+$/u;
+// Example: "DOE/JANE" or "Doe, Jane".
+const SURNAME_FIRST = /^(?<surname>[^/,]+)[/,](?<givenName>[^/,]+)$/;
+// Example: "MRS" in "DOE/JANEMRS".
+const JOINED_TITLE = /(?<=\/.{3,40})(?:mrs?|mstr|miss)$/i;
+// Example: " " or ". " between two words, or a comma left over from a removed title.
+const WORD_SEPARATOR = /[ .,]+/;
+// Example: the " / " that remains of "Mr/Mrs ".
+const LEADING_SEPARATORS = /^[ /.,]+/;
+// Example: "d" and "j" in "doe-jones".
+const WORD_INITIAL = /(?<!\p{L})\p{L}/gu;
+
+export const matchTitles = createListMatcher(PERSON_TITLES);
+export const matchPassengerTypes = createListMatcher(PASSENGER_TYPES);
+const matchLodgingWords = createListMatcher(LODGING_WORDS);
+
+/** "DOE/JANE" → "Jane Doe". Words in mixed case stay as they are. */
+export function formatPersonName(text) {
+  const { surname, givenName } = SURNAME_FIRST.exec(text)?.groups ?? {};
+  const words = (surname ? `${givenName} ${surname}` : text).split(WORD_SEPARATOR).filter(Boolean);
+  const isLowerCase = text === text.toLowerCase();
+  const capitalize = (word) => word.toLowerCase().replace(WORD_INITIAL, (c) => c.toUpperCase());
+  return words
+    .map((word) => (isLowerCase || word === word.toUpperCase() ? capitalize(word) : word))
+    .join(' ');
+}
+
+function cutOffDetails(span) {
+  const suffixIndex = NAME_END.exec(getSpanText(span))?.index ?? Infinity;
+  const detailLabel = listWithin(span.cell.labels, span).find(
+    ({ start, values }) => start > span.start && values.some((kind) => DETAIL_KINDS.includes(kind)),
+  );
+  const end = Math.min(span.end, span.start + suffixIndex, detailLabel?.start ?? Infinity);
+  return trimSpan({ ...span, end });
+}
+
+function removeTitles(span) {
+  const words = listSpanWords(span);
+  let { text } = span.cell;
+  for (const { start, end } of [...matchTitles(words), ...matchPassengerTypes(words)]) {
+    text = text.slice(0, start) + ' '.repeat(end - start) + text.slice(end);
+  }
+  return text
+    .slice(span.start, span.end)
+    .replace(LEADING_SEPARATORS, '')
+    .trim()
+    .replace(JOINED_TITLE, '');
+}
+
+/** Returns the person's name that `span` starts with, or undefined. */
+export function readPersonName(page, span) {
+  const nameSpan = cutOffDetails(span);
+  const isName =
+    NAME_CHARACTERS.test(getSpanText(nameSpan)) &&
+    !startsInLowerCase(page, nameSpan) &&
+    isProperName(nameSpan, MAX_WORD_COUNT) &&
+    matchLodgingWords(listSpanWords(nameSpan)).length === 0;
+  const name = isName ? formatPersonName(removeTitles(nameSpan)) : '';
+  return name.includes(' ') && !name.includes('/') ? name : undefined;
+}
+
+/** Returns every name in `span`. "Ana Silva, Rui Costa" is two names, and "Silva, Ana" is one. */
+export function readPersonNames(page, span) {
+  return splitSpan(span, NAME_SEPARATOR).flatMap((part) => {
+    const names = splitSpan(part, COMMA).map((item) => readPersonName(page, item));
+    const wholeName = readPersonName(page, part);
+    const isList = names[0] && (names[1] || !wholeName);
+    return (isList ? names : [wholeName]).filter(Boolean);
+  });
+}
