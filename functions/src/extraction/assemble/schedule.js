@@ -1,26 +1,20 @@
 import { getAirport } from '../../../domain/airports.js';
 import { UNKNOWN_TIME_ZONE } from '../../../domain/booking.js';
-import { dateSchema, timeSchema } from '../../../domain/fieldSchemas.js';
 import { getDaysBetween, isTimeZone } from '../../../domain/time.js';
-import { getMomentFieldNames, markDoubtful } from '../draft.js';
+import { getMomentFieldNames, isValidDate, isValidTime, markDoubtful } from '../draft.js';
 import { getDurationMinutes, inferEndDate, isPlausibleFlight } from '../plausibility.js';
 import { findLocationTimeZones } from './timeZones.js';
 
-const MIN_DATE = '1970-01-01';
-const MAX_DATE = '2200-01-01';
+const MAX_TRANSFER_MINUTES = 12;
 const MAX_DURATION_DAYS = { hotel: 90, train: 4, car: 90 };
 // A train that would take longer with an inferred arrival day more likely has its times swapped.
 const MAX_INFERRED_TRAIN_MINUTES = 20 * 60;
-
-export function isValidDate(date) {
-  return dateSchema.safeParse(date).success && date >= MIN_DATE && date < MAX_DATE;
-}
 
 function sanitizeMoment({ date, time, timeZone }, locationTimeZone) {
   const statedTimeZone = timeZone && isTimeZone(timeZone) ? timeZone : UNKNOWN_TIME_ZONE;
   return {
     date: isValidDate(date) ? date : null,
-    time: timeSchema.safeParse(time).success ? time : null,
+    time: isValidTime(time) ? time : null,
     timeZone: locationTimeZone ?? statedTimeZone,
   };
 }
@@ -45,12 +39,19 @@ function listImplausibleFlightFields({ details, start, end }) {
   return isPlausibleFlight({ ...details, start, end }) ? [] : ['startAt', 'endAt'];
 }
 
+/** Journey planners list a walk or a metro ride between two stations like a train. */
+function isLocalTransfer({ details, start, end }) {
+  const hasTimes = start.date && start.time && end.date && end.time;
+  return !details.trainNumber && hasTimes && getDurationMinutes(start, end) <= MAX_TRANSFER_MINUTES;
+}
+
 function listImplausibleFields(draft) {
   const { type, details, start, end } = draft;
   if (type === 'flight') return listImplausibleFlightFields(draft);
   if (type === 'train' && details.toStation && details.fromStation === details.toStation) {
     return ['toStation'];
   }
+  if (type === 'train' && isLocalTransfer(draft)) return ['trainNumber'];
   const isTooLong =
     start.date && end.date && getDaysBetween(start.date, end.date) > MAX_DURATION_DAYS[type];
   return isTooLong ? [getMomentFieldNames(type).end] : [];

@@ -16,11 +16,15 @@ function findStationTimeZone(name) {
 
 // Each returns the zones at the start and at the end of a booking.
 const TIME_ZONE_FINDERS = {
-  flight: ({ details }) => [details.fromIata, details.toIata].map((c) => getAirport(c)?.timeZone),
+  flight: ({ details }) =>
+    [details.fromIata, details.toIata].map((iata) => getAirport(iata)?.timeZone),
   hotel: ({ details, locationHints }) => [
     findFirstTimeZone([details.address, ...locationHints, details.name]),
   ],
-  train: ({ details }) => [details.fromStation, details.toStation].map(findStationTimeZone),
+  train: ({ details, locationHints }) => [
+    findFirstTimeZone(locationHints) ?? findStationTimeZone(details.fromStation),
+    findStationTimeZone(details.toStation),
+  ],
   car: ({ details, locationHints }) => [
     findFirstTimeZone([details.pickupPlace, ...locationHints]),
     findFirstTimeZone([details.dropoffPlace]),

@@ -1,0 +1,125 @@
+// Merges the drafts of one booking. Structured data wins, and text fills its gaps.
+import { normalizeWords } from '../../../domain/text.js';
+import { createDraft, isDoubtful } from '../draft.js';
+
+// A disagreement on one of these leaves the field doubtful. Names and numbers vary harmlessly.
+const CONFLICT_FIELDS = {
+  flight: ['fromIata', 'toIata', 'start', 'startTime'],
+  train: ['start', 'startTime'],
+  hotel: ['start', 'end'],
+  car: ['start', 'startTime'],
+};
+const MIN_TRUNCATED_NAME_LENGTH = 3;
+
+/** Takes the first certain value, or else the first doubtful one. */
+function chooseValue(drafts, field, getValue) {
+  const holders = drafts.filter(getValue);
+  const certain = holders.filter((draft) => !isDoubtful(draft, field));
+  const chosen = certain[0] ?? holders[0];
+  if (!chosen) return { value: null, isDoubtful: false };
+  const value = getValue(chosen);
+  const isRival = (draft) =>
+    !draft.isSupplement && draft.source !== 'ocr' && getValue(draft) !== value;
+  const hasConflict = CONFLICT_FIELDS[chosen.type].includes(field) && certain.some(isRival);
+  return { value, isDoubtful: certain.length === 0 || hasConflict };
+}
+
+/** Barcodes shorten names and drop accents and middle names, so one name may abridge the other. */
+function isSameTraveler(firstName, secondName) {
+  const [shorter, longer] = [firstName, secondName]
+    .map((name) => normalizeWords(name).split(' '))
+    .sort((first, second) => first.join('').length - second.join('').length);
+  const isAbridged = (word) =>
+    longer.some(
+      (other) =>
+        other === word || (word.length >= MIN_TRUNCATED_NAME_LENGTH && other.startsWith(word)),
+    );
+  return shorter.every(isAbridged) || longer.join('') === shorter.join('');
+}
+
+function listUnique(values, isSame) {
+  return values.filter(
+    (value, index) => values.findIndex((other) => isSame(other, value)) === index,
+  );
+}
+
+/** Takes the list of the most trusted source, or a longer list from another that contains it. */
+function mergeLists(drafts, getList, isSame) {
+  const sources = [...new Set(drafts.map((draft) => draft.source))];
+  const lists = sources.map((source) => {
+    const own = drafts.filter((draft) => draft.source === source && getList(draft).length > 0);
+    const primary = own.filter((draft) => !draft.isSupplement);
+    return listUnique((primary.length > 0 ? primary : own).flatMap(getList), isSame);
+  });
+  return lists.reduce((merged, list) => {
+    const isSuperset =
+      list.length > merged.length &&
+      merged.every((value) => list.some((other) => isSame(value, other)));
+    return isSuperset ? list : merged;
+  }, []);
+}
+
+function mergeTravelers(drafts) {
+  const getTravelers = (draft) => draft.travelers;
+  const encoded = mergeLists(
+    drafts.filter(({ source }) => source === 'barcode'),
+    getTravelers,
+    isSameTraveler,
+  );
+  const printed = mergeLists(
+    drafts.filter(({ source }) => source !== 'barcode'),
+    getTravelers,
+    isSameTraveler,
+  );
+  if (printed.length >= encoded.length) return printed;
+  return encoded.map((name) => printed.find((other) => isSameTraveler(name, other)) ?? name);
+}
+
+function mergeBarcodes(drafts, travelers) {
+  const barcodes = drafts.flatMap((draft) => draft.barcodes);
+  const findTraveler = ({ traveler }) =>
+    travelers.length === 1
+      ? travelers[0]
+      : (travelers.find((name) => traveler && isSameTraveler(name, traveler)) ?? traveler);
+  return listUnique(barcodes, (first, second) => first.payload === second.payload).map(
+    (barcode) => ({
+      ...barcode,
+      traveler: findTraveler(barcode),
+    }),
+  );
+}
+
+/** Returns one draft for `drafts`, which describe one booking and are in order of trust. */
+export function mergeDrafts(drafts) {
+  const [{ type, source, details: firstDetails }] = drafts;
+  const doubtfulFields = [];
+  const choose = (field, getValue) => {
+    const choice = chooseValue(drafts, field, getValue);
+    if (choice.isDoubtful) doubtfulFields.push(field);
+    return choice.value;
+  };
+  const chooseMoment = (key) => ({
+    date: choose(key, (draft) => draft[key].date),
+    time: choose(`${key}Time`, (draft) => draft[key].time),
+    timeZone: drafts.map((draft) => draft[key].timeZone).find(Boolean),
+  });
+  const chooseDetail = (field) =>
+    field === 'seats'
+      ? mergeLists(drafts, (draft) => draft.details.seats, Object.is)
+      : choose(field, (draft) => draft.details[field]);
+  const travelers = mergeTravelers(drafts);
+  return createDraft(type, {
+    source,
+    confirmationCode: choose('confirmationCode', (draft) => draft.confirmationCode),
+    start: chooseMoment('start'),
+    end: chooseMoment('end'),
+    details: Object.fromEntries(
+      Object.keys(firstDetails).map((field) => [field, chooseDetail(field)]),
+    ),
+    travelers,
+    barcodes: mergeBarcodes(drafts, travelers),
+    isCancelled: drafts.some((draft) => draft.isCancelled && !draft.isSupplement),
+    locationHints: drafts.flatMap((draft) => draft.locationHints),
+    doubtfulFields,
+  });
+}

@@ -1,0 +1,103 @@
+import { getTextContrast } from './glyphs.js';
+import { recognizeLine, recognizeLineCarefully } from './ocr.js';
+import { mergeBounds } from './raster.js';
+import { findSegments, renderSegment } from './segments.js';
+
+const MAX_SEGMENT_COUNT = 200;
+const PROBE_SEGMENT_COUNT = 4;
+const PROBE_LETTER_COUNT = 14;
+const QUARTER_TURN_COUNTS = [0, 2, 1, 3];
+// Tesseract's confidences, from 0 to 100.
+const CERTAIN_CONFIDENCE = 75;
+const MIN_CONFIDENCE = 35;
+const MIN_SHORT_TEXT_CONFIDENCE = 55;
+const MAX_SHORT_TEXT_ASPECT_RATIO = 1.7;
+// A segment with less than this share of the strongest contrast is a gray label or a texture.
+const FAINT_CONTRAST_SHARE = 0.4;
+// In pixels of the preview.
+const TEXT_AREA_MARGIN = 60;
+// Example: "Gate" or "07:45".
+const WORD_LIKE = /[\p{L}\p{N}:]{3}/u;
+// Example: "| " or " —", read from a border or a rule beside the text.
+const EDGE_NOISE = /^[|_—‘'"„\s]+|[|_—‘'"\s]+$/g;
+
+/** The mean confidence on the few segments whose length is nearest to that of a short phrase. */
+async function probeConfidence(segments, render) {
+  const getDistance = (segment) => Math.abs(segment.letterCount - PROBE_LETTER_COUNT);
+  const probes = segments
+    .toSorted((first, second) => getDistance(first) - getDistance(second))
+    .slice(0, PROBE_SEGMENT_COUNT);
+  let confidenceSum = 0;
+  for (const segment of probes) confidenceSum += (await recognizeLine(render(segment))).confidence;
+  return confidenceSum / PROBE_SEGMENT_COUNT;
+}
+
+function partitionByContrast(segments, textContrast) {
+  const isFaint = (segment) => segment.contrast < FAINT_CONTRAST_SHARE * textContrast;
+  return {
+    strong: segments.filter((segment) => !isFaint(segment)),
+    faint: segments.filter(isFaint),
+  };
+}
+
+/** Tries the four directions, most likely first, until one reads well. */
+async function findUprightSegments(findInDirection, angle, render) {
+  let best = { confidence: MIN_CONFIDENCE, segments: { strong: [], faint: [] } };
+  for (const turnCount of QUARTER_TURN_COUNTS) {
+    const segments = findInDirection(angle + (turnCount * Math.PI) / 2);
+    const confidence = await probeConfidence(segments.strong, render);
+    if (confidence > best.confidence) best = { confidence, segments };
+    if (confidence >= CERTAIN_CONFIDENCE) break;
+  }
+  return best.segments;
+}
+
+async function recognizeSegments(segments, render) {
+  const longestFirst = segments.toSorted((a, b) => b.letterCount - a.letterCount);
+  const lines = [];
+  for (const segment of longestFirst.slice(0, MAX_SEGMENT_COUNT)) {
+    const { left, top, right, bottom } = segment.bounds;
+    const isShort = right - left <= MAX_SHORT_TEXT_ASPECT_RATIO * (bottom - top);
+    const line = await recognizeLineCarefully(render(segment), { isShort });
+    const text = line.text.replace(EDGE_NOISE, '');
+    const minConfidence = WORD_LIKE.test(text) ? MIN_CONFIDENCE : MIN_SHORT_TEXT_CONFIDENCE;
+    if (line.confidence >= minConfidence) lines.push({ ...line, text, bounds: segment.bounds });
+  }
+  return lines;
+}
+
+/** Returns a test for whether a segment lies among the certain lines, and not on the table. */
+function createTextAreaTest(lines) {
+  const area = mergeBounds(
+    lines
+      .filter((line) => line.confidence >= CERTAIN_CONFIDENCE && WORD_LIKE.test(line.text))
+      .map((line) => line.bounds),
+  );
+  return ({ bounds }) =>
+    bounds.right >= area.left - TEXT_AREA_MARGIN &&
+    bounds.left <= area.right + TEXT_AREA_MARGIN &&
+    bounds.bottom >= area.top - TEXT_AREA_MARGIN &&
+    bounds.top <= area.bottom + TEXT_AREA_MARGIN;
+}
+
+/**
+ * Reads the text that `glyphs` form in `preview`, from the larger copy `image`. Returns a box
+ * `{ text, words, left, top, width, height }` for each segment, in upright coordinates.
+ */
+export async function recognizeText({ image, preview, glyphs, angle }) {
+  const render = (segment) => renderSegment(segment, image, image.width / preview.width);
+  const textContrast = getTextContrast(glyphs);
+  const findInDirection = (direction) =>
+    partitionByContrast(findSegments(glyphs, preview.width, direction), textContrast);
+  const { strong, faint } = await findUprightSegments(findInDirection, angle, render);
+  const strongLines = await recognizeSegments(strong, render);
+  const faintLines = await recognizeSegments(faint.filter(createTextAreaTest(strongLines)), render);
+  return [...strongLines, ...faintLines].map(({ text, words, bounds }) => ({
+    text,
+    words,
+    left: bounds.left,
+    top: bounds.top,
+    width: bounds.right - bounds.left,
+    height: bounds.bottom - bounds.top,
+  }));
+}

@@ -1,0 +1,4 @@
+import { scanImage } from '../image/scanImage.js';
+import { defineTasks } from './defineTasks.js';
+
+export default defineTasks({ scanImage });
