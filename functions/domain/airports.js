@@ -2,14 +2,15 @@ import airportRows from '../data/airports.json' with { type: 'json' };
 
 let airportsByIata;
 
+function parseAirportRow(row) {
+  const [iata, name, city, municipality, countryIso2, timeZone, ...numbers] = row.split('|');
+  const [latitude, longitude, rank] = numbers.map(Number);
+  return { iata, name, city, municipality, countryIso2, timeZone, latitude, longitude, rank };
+}
+
 function getAirportsByIata() {
   airportsByIata ??= new Map(
-    airportRows.map(
-      ([iata, name, city, municipality, countryIso2, timeZone, latitude, longitude, rank]) => [
-        iata,
-        { iata, name, city, municipality, countryIso2, timeZone, latitude, longitude, rank },
-      ],
-    ),
+    airportRows.map(parseAirportRow).map((airport) => [airport.iata, airport]),
   );
   return airportsByIata;
 }

@@ -8,6 +8,7 @@ function roundCoordinate(text) {
   return Math.round(Number(text) * 100) / 100;
 }
 
+/** One string per airport takes half the Hermes bytecode of an array. */
 function toAirportRow(airport) {
   return [
     airport.iata,
@@ -19,7 +20,12 @@ function toAirportRow(airport) {
     roundCoordinate(airport.latitude),
     roundCoordinate(airport.longitude),
     airport.scheduled_service === 'yes' ? (RANK_BY_AIRPORT_TYPE[airport.type] ?? 1) : 0,
-  ];
+  ].join('|');
+}
+
+/** Leaves out airstrips, heliports and seaplane bases that have no scheduled service. */
+function isTicketedAirport({ scheduled_service: scheduledService, type }) {
+  return scheduledService === 'yes' || type in RANK_BY_AIRPORT_TYPE;
 }
 
 /** Where two carriers share a code, the input lists the busier one first. */
@@ -33,7 +39,7 @@ function listAirlineRows(airlines) {
 }
 
 const inputDirectory = getInputDirectory();
-const airports = readCsv(inputDirectory, 'airports.csv').filter((airport) => airport.time_zone);
+const airports = readCsv(inputDirectory, 'airports.csv').filter(isTicketedAirport);
 writeTable('functions/data/airports.json', airports.map(toAirportRow));
 writeTable(
   'functions/data/airlines.json',
