@@ -84,3 +84,8 @@ export function buildCar(overrides = {}) {
   };
   return buildBooking('car', { ...buildTimes(options), ...options });
 }
+
+/** The fields of `booking` that its form edits, with `overrides` applied. */
+export function getContent(booking, overrides) {
+  return partialBookingSchema.parse({ ...booking, ...overrides });
+}

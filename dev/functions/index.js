@@ -14,6 +14,7 @@ export const {
   deleteAccount,
   createTrip,
   deleteTrip,
+  purgeDeletedTrips,
   getInvitePreview,
   joinTrip,
   resetInviteToken,

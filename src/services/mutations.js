@@ -73,9 +73,7 @@ function deleteBooking(firebase, { tripId, targetId, isOwnDocument, updatedAt })
   return commitWrite(firebase, `bookings/${targetId}`, async (transaction, reference) => {
     const stored = await readDocument(transaction, reference);
     if (!stored || stored.deletedAt) return;
-    // A deletion wins over a later edit, so it takes the later of the two times.
-    const deletedAt = stored.updatedAt > updatedAt ? stored.updatedAt : updatedAt;
-    transaction.set(reference, toDocumentData(buildTombstone(stored, deletedAt)));
+    transaction.set(reference, toDocumentData(buildTombstone(stored, updatedAt)));
   });
 }
 
@@ -106,8 +104,8 @@ const SENDERS = {
   deleteBooking,
   createWish,
   setVote,
-  createTrip: (firebase, { tripId, payload }) =>
-    callFunction(firebase, 'createTrip', { tripId, trip: payload }),
+  createTrip: (firebase, { tripId, payload, updatedAt }) =>
+    callFunction(firebase, 'createTrip', { tripId, trip: payload, editedAt: updatedAt }),
   updateTrip: (firebase, { tripId, payload, updatedAt }) =>
     updateIfNewer(firebase, `trips/${tripId}`, { ...payload, updatedAt }),
   deleteWish: (firebase, { tripId, targetId }) =>

@@ -23,7 +23,7 @@ export function createStores({ firebase, device }) {
     return () => {
       unsubscribeFromNetwork();
       unsubscribeFromForeground();
-      session.getState().stop();
+      return session.getState().stop();
     };
   }
 
