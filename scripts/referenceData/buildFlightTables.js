@@ -25,7 +25,7 @@ function toAirportRow(airport) {
 
 /** Leaves out airstrips, heliports and seaplane bases that have no scheduled service. */
 function isTicketedAirport({ scheduled_service: scheduledService, type }) {
-  return scheduledService === 'yes' || type in RANK_BY_AIRPORT_TYPE;
+  return scheduledService === 'yes' || type === 'former_code' || type in RANK_BY_AIRPORT_TYPE;
 }
 
 /** Where two carriers share a code, the input lists the busier one first. */
