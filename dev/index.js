@@ -2,6 +2,7 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../App.js';
+import { AccountPicker } from './app/accountPickerSignIn.js';
 import { LINK_BASE_URL, MAIL_DOMAIN } from './config.js';
 
 // Required conditionally, because each side imports modules that fail to load on the other.
@@ -10,4 +11,9 @@ const { firebase, adapters } =
 
 const config = { mailDomain: MAIL_DOMAIN, linkBaseUrl: LINK_BASE_URL };
 
-registerRootComponent(() => <App firebase={firebase} adapters={adapters} config={config} />);
+registerRootComponent(() => (
+  <>
+    <App firebase={firebase} adapters={adapters} config={config} />
+    <AccountPicker />
+  </>
+));
