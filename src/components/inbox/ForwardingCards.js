@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useConfig } from '../../hooks/useApp.js';
+import { useProfile } from '../../hooks/useUser.js';
+import { colors, gradients, MIN_TARGET_SIZE } from '../../styles/tokens.js';
+import { Banner } from '../base/Banner.js';
+import { CopyCard } from '../base/CopyCard.js';
+import { Column, Row } from '../base/Layout.js';
+import { Text } from '../base/Text.js';
+import { Touchable } from '../base/Touchable.js';
+
+/** The trip's forwarding address, and the user's addresses that it accepts mail from. */
+export function ForwardingCards({ trip }) {
+  const navigation = useNavigation();
+  const { mailDomain } = useConfig();
+  const { email, senderAddresses } = useProfile();
+  return (
+    <Column gap={6}>
+      {trip.inboxAlias ? (
+        <CopyCard
+          label="Forward bookings to"
+          subject="Forwarding address"
+          value={`${trip.inboxAlias}@${mailDomain}`}
+          gradient={gradients.accentCard}
+        />
+      ) : (
+        <Banner
+          icon="hourglass"
+          color={colors.info}
+          text="No forwarding address yet"
+          detail="It appears here as soon as this trip has synced."
+        />
+      )}
+      <Touchable pressedScale={1} onPress={() => navigation.navigate('SenderAddress')}>
+        <Row style={styles.senders}>
+          <Column isFlexible>
+            <Text variant="caption">Send it from {[email, ...senderAddresses].join(' or ')}</Text>
+          </Column>
+          <Text color={colors.brightAccent} style={styles.action}>
+            Add address
+          </Text>
+        </Row>
+      </Touchable>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  senders: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 4 },
+  action: { fontWeight: '700' },
+});
