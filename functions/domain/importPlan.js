@@ -79,9 +79,13 @@ function amendBooking(stored, incoming, permissions) {
 
 function updateBooking(stored, incoming, { userId, isOrganizer, source, issuedAt, now }) {
   const canEdit = isOrganizer || stored.createdBy === userId;
-  const isNewer = Boolean(issuedAt) && issuedAt > getLastChangeAt(stored);
+  const lastChangeAt = getLastChangeAt(stored);
+  const isNewer = Boolean(issuedAt) && issuedAt > lastChangeAt;
   const fingerprints = new Set(stored.importFingerprints);
-  if (fingerprints.has(incoming.fingerprint) && !isNewer) return { booking: stored };
+  // Known content applies again only to reverse a change by mail, never one by hand: a mail that
+  // carries just an attachment has no other date than that of its forwarding.
+  const canReapply = isNewer && lastChangeAt === stored.lastMailAt;
+  if (fingerprints.has(incoming.fingerprint) && !canReapply) return { booking: stored };
 
   const { booking, hasRejectedValue } = incoming.isCancelled
     ? cancelBooking(stored, { canEdit, issuedAt, now })
@@ -97,7 +101,7 @@ function updateBooking(stored, incoming, { userId, isOrganizer, source, issuedAt
       ...booking,
       updatedAt,
       importedAt: updatedAt,
-      lastChangeAt: getLatest(getLastChangeAt(stored), appliedAt),
+      lastChangeAt: getLatest(lastChangeAt, appliedAt),
       lastMailAt: getLatest(stored.lastMailAt, source === 'email' && appliedAt),
       importFingerprints: [...fingerprints].slice(-MAX_FINGERPRINT_COUNT),
     },

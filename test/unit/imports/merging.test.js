@@ -50,6 +50,7 @@ describe('stored values', () => {
     trip.editByHand({ travelers: ['Ana Example'], details: { baggage: null } });
     const correctedBookings = trip.bookings;
     trip.importMail([ticket]);
+    trip.importMail([ticket], { issuedAt: MAIL_DATE_AFTER_EDITS });
     expect(trip.bookings).toEqual(correctedBookings);
   });
 
@@ -64,10 +65,17 @@ describe('stored values', () => {
   test('a mail issued after a correction replaces it, but not a custom title', () => {
     const trip = createTripWith(buildTicket());
     trip.editByHand({ title: 'Off we go', details: { flightNumber: 'TP1353' } });
-    trip.importMail([buildTicket()], { issuedAt: MAIL_DATE_AFTER_EDITS });
+    trip.importMail([buildTicket(RESCHEDULED)], { issuedAt: MAIL_DATE_AFTER_EDITS });
     expect(trip.bookings).toMatchObject([
       { title: 'Off we go', details: { flightNumber: 'TP1351' } },
     ]);
+  });
+
+  test('a vendor can change a value back', () => {
+    const trip = createTripWith(buildTicket());
+    trip.importMail([buildTicket(RESCHEDULED)], later);
+    trip.importMail([buildTicket()], { issuedAt: '2027-03-06T09:00:00.000Z' });
+    expect(trip.bookings).toMatchObject([{ startAt: ORIGINAL_START_AT }]);
   });
 
   test('a mail that changes nothing leaves updatedAt, so it supersedes no offline edit', () => {
