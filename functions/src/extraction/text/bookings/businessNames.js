@@ -1,4 +1,5 @@
-import { createPhraseMatcher, getPhraseKey } from '../page/phrases.js';
+import { createListMatcher, createPhraseMatcher, getPhraseKey } from '../page/phrases.js';
+import { AGENCY_WORDS } from '../vocabulary/names.js';
 
 // Example: ",\n  " between two names.
 const LIST_SEPARATOR = /[,\n]\s*/;
@@ -8,4 +9,13 @@ export function createNameFinder(list) {
   const entries = list.split(LIST_SEPARATOR).map((name) => [getPhraseKey(name), name]);
   const matchNames = createPhraseMatcher(entries);
   return (cells) => cells.flatMap((cell) => matchNames(cell.words))[0]?.values[0];
+}
+
+export const matchAgencyWords = createListMatcher(AGENCY_WORDS);
+
+/** Returns the sender's name if the page repeats it, which sets a business apart from a friend. */
+export function findSenderBusiness({ sender, cells }) {
+  const [firstWord] = sender.words;
+  const isRepeated = cells.some(({ words }) => words.some(({ text }) => text === firstWord?.text));
+  return isRepeated && matchAgencyWords(sender.words).length === 0 ? sender.text : undefined;
 }

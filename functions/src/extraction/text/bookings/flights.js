@@ -118,7 +118,9 @@ function findAirlineName(page, leg, flightNumber) {
     folded.includes(listedWord),
   );
   if (isListedNamePrinted) return listedName;
-  const names = listNearbyCells(page, leg.range).flatMap(listFragments).map(getSpanText);
+  const names = [...listNearbyCells(page, leg.range), page.sender]
+    .flatMap(listFragments)
+    .map(getSpanText);
   return names.find((name) => AIRLINE_NAME.test(name)) ?? listedName;
 }
 

@@ -2,7 +2,7 @@
 // such a label governs.
 import { listBookingTokens } from '../entities/annotatePage.js';
 import { findAlignedCell, findKind, isLabelCell } from '../page/labels.js';
-import { getCellSpan, listSpanWords, listWithin } from '../page/spans.js';
+import { listSpanWords, listWithin } from '../page/spans.js';
 
 const MAX_SECTION_LINE_COUNT = 7;
 const MAX_HEADING_WORD_COUNT = 5;

@@ -11,7 +11,7 @@ import {
 import { getSpanText, listWithin, subtractSpans, trimSpan } from '../page/spans.js';
 import { countPageTopic, getLineRange, getTopicScore } from '../page/topics.js';
 import { RENTAL_COMPANIES } from '../vocabulary/topics.js';
-import { createNameFinder } from './businessNames.js';
+import { createNameFinder, findSenderBusiness } from './businessNames.js';
 import { listDoubtfulFields } from './legDetails.js';
 import { listSections, pairSections } from './periods.js';
 
@@ -126,7 +126,7 @@ export function readRentals(page, usedTokens) {
       details: {
         company: labelledCompany
           ? getSpanText(labelledCompany)
-          : (company ?? findCompany(page.cells)),
+          : (company ?? findCompany(page.cells) ?? findSenderBusiness(page)),
         pickupPlace: pickup.name,
         dropoffPlace: dropoff.isSame ? pickup.name : dropoff.name,
       },

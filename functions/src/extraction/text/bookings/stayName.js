@@ -1,9 +1,10 @@
 // A stay's name is rarely labelled. Each hint adds to the score of a candidate, and the candidate
 // that most hints agree on wins.
 import { isAddressCell } from '../entities/addresses.js';
+import { listSentenceWords } from '../entities/properNames.js';
 import { isLabelCell, splitAtColon } from '../page/labels.js';
 import { createListMatcher, getPhraseKey } from '../page/phrases.js';
-import { findBest, getSpanText } from '../page/spans.js';
+import { findBest, getCellSpan, getSpanText } from '../page/spans.js';
 import { getLineDistance } from '../page/topics.js';
 import { HOST_PHRASES } from '../vocabulary/names.js';
 import { listNameCandidates, listLodgingWords } from './stayNameCandidates.js';
@@ -33,7 +34,8 @@ function findListingTitle(page) {
     cell.words.length <= MAX_HOST_WORD_COUNT &&
     !cell.left &&
     !splitAtColon(cell) &&
-    matchHostPhrases(cell.words).length > 0;
+    matchHostPhrases(cell.words).length > 0 &&
+    listSentenceWords(getCellSpan(cell)).every(({ key }) => key === 'hosted');
   const title = page.cells.find(isHostCell)?.line.previous?.cells[0];
   const isTitle = title?.tokens.length === 0 && !isLabelCell(title) && !isAddressCell(title);
   return isTitle ? title : undefined;

@@ -14,7 +14,8 @@ import {
   splitSpan,
   trimSpan,
 } from '../page/spans.js';
-import { AGENCY_WORDS, GREETINGS, LODGING_WORDS, STAY_NAME_PREFIXES } from '../vocabulary/names.js';
+import { GREETINGS, LODGING_WORDS, STAY_NAME_PREFIXES } from '../vocabulary/names.js';
+import { matchAgencyWords } from './businessNames.js';
 
 const MAX_WORD_COUNT = 10;
 const TOP_CELL_COUNT = 5;
@@ -34,7 +35,6 @@ const NON_NAME = /^\d{1,2} ?x? [a-z]|[€$£_]|\d[.,]\d\d|\d{5}/;
 
 const matchLodgingWords = createListMatcher(LODGING_WORDS);
 const matchPrefixes = createListMatcher(STAY_NAME_PREFIXES);
-const matchAgencyWords = createListMatcher(AGENCY_WORDS);
 const matchGreetings = createListMatcher(GREETINGS);
 
 export function listLodgingWords(span) {

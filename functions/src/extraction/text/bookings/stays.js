@@ -61,7 +61,7 @@ function findRangePeriod(page, nightCounts, usedTokens) {
     ]);
     const isCertain =
       Boolean(isLabelled) ||
-      checkIn.cell.topics.includes('hotel') ||
+      (checkIn.cell.topics.includes('hotel') && !checkIn.cell.text.includes('%')) ||
       nightCounts.some(({ count }) => count === nightCount);
     return createPeriod(checkIn, checkOut, isCertain);
   });
@@ -110,10 +110,14 @@ function listPeriods(page, usedTokens) {
 
 /** The time beside the date, or else one that has the label elsewhere on the page. */
 function findTime(page, section, date, kind, isEnd) {
-  const isNear = (time) => Math.abs(time.cell.line.index - date.cell.line.index) <= 2;
+  const isOfOtherDay = ({ cell }) =>
+    cell.tokens.some(({ kind, value }) => kind === 'date' && value !== date.value) &&
+    cell !== date.cell;
+  const isNear = (time) =>
+    Math.abs(time.cell.line.index - date.cell.line.index) <= 2 && !isOfOtherDay(time);
   const ownTimes = section?.times.filter(isNear) ?? [];
   const labelled = listBookingTokens(page.cells, 'time').filter(
-    (time) => findLabelKind(time, ['checkIn', 'checkOut']) === kind,
+    (time) => findLabelKind(time, ['checkIn', 'checkOut']) === kind && !isOfOtherDay(time),
   );
   const [first, second] = ownTimes.length > 0 ? ownTimes : labelled;
   // Of a window such as "07:00 - 11:00", check-in takes the start and check-out the end.

@@ -53,7 +53,9 @@ export function readTrains(page, usedTokens) {
   return legs.map((leg, index) => {
     const nearbyCells = listNearbyCells(page, leg.range, 2);
     const [labelledOperator] = listFieldValues(nearbyCells, (kinds) => kinds.includes('carrier'));
-    const isRouteDoubtful = leg.isDoubtful || leg.weight < MIN_CERTAIN_PLACE_WEIGHT;
+    const isTypeDoubtful = !leg.number && countPageTopic(page, 'train') < 2;
+    const isRouteDoubtful =
+      isTypeDoubtful || leg.isDoubtful || leg.weight < MIN_CERTAIN_PLACE_WEIGHT;
     return {
       type: 'train',
       range: leg.range,

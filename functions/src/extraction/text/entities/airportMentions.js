@@ -105,7 +105,11 @@ function toNameMention(page, fragment, { key, values, start, end }) {
   const isWholeFragment = end - start === fragment.end - fragment.start;
   const isWeak = !isProminent || key.length <= 3 || AMBIGUOUS_NAME_SET.has(key);
   const weight = candidates.length < values.length ? WEIGHTS.airport : WEIGHTS.city;
-  const weakWeight = isWholeFragment ? WEIGHTS.weak * 2 : WEIGHTS.weak;
+  const isLeadingCity =
+    start === fragment.start &&
+    key.length > 3 &&
+    candidates.some((iata) => findAirport(iata).rank === 3);
+  const weakWeight = isWholeFragment || isLeadingCity ? WEIGHTS.weak * 2.5 : WEIGHTS.weak;
   return [{ ...span, candidates, weight: isWeak ? weakWeight : weight }];
 }
 

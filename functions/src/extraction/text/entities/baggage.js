@@ -1,4 +1,4 @@
-import { findLabelKind, splitAtColon } from '../page/labels.js';
+import { findLabelKind, splitAtColon, splitLeadingLabels } from '../page/labels.js';
 import { createListMatcher } from '../page/phrases.js';
 import { getCellSpan, getSpanText, matchSpans, trimSpan } from '../page/spans.js';
 import { SALES_WORDS } from '../vocabulary/names.js';
@@ -22,7 +22,8 @@ function readAllowance(cell) {
   const namesBaggage = cell.labels.some(({ values }) => values.includes('baggage'));
   const [quantity] = matchSpans(cell, QUANTITY);
   const field = splitAtColon(cell);
-  const value = field?.kinds.includes('baggage') ? field.value : getCellSpan(cell);
+  const labelled = field ?? splitLeadingLabels(getCellSpan(cell));
+  const value = labelled.kinds.includes('baggage') ? labelled.value : getCellSpan(cell);
   const hasCount = LEADING_COUNT.test(cell.folded.slice(value.start));
   if (!quantity && !hasCount) return undefined;
   const isLabelled = namesBaggage || findLabelKind({ ...value, kind: 'baggage' }, ['baggage']);

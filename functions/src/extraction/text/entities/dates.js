@@ -1,5 +1,5 @@
 // Recognizes dates as printed. `resolveDates` then settles their year and day-month order.
-import { listAdjacentKinds } from '../page/labels.js';
+import { findAlignedCell, listAdjacentKinds } from '../page/labels.js';
 import { joinPatterns } from '../page/phrases.js';
 import { claimToken, matchSpans } from '../page/spans.js';
 import { MONTHS_BY_NAME, WEEKDAY_NAMES } from '../vocabulary/calendar.js';
@@ -33,6 +33,10 @@ const DATE_PATTERNS = [
 ];
 // Example: "03.05", which is a date only under a label that says so.
 const SHORT_DATE = /^(?<first>[0-3]\d)(?<separator>[.-])(?<second>[01]\d)$/g;
+// Example: "27" or "Thu 27".
+const DAY_CELL = joinPatterns('^(?:[a-z]{2,10}[.,]? )?', DAY, '$');
+// Example: "mai 2027".
+const MONTH_CELL = joinPatterns('^', MONTH, '(?:', FULL_YEAR, ')?$');
 // Example: "3 - " in "3 - 6 May 2027".
 const LEADING_RANGE_DAY = joinPatterns('(?<![a-z./-])', DAY, RANGE_SEPARATOR, '$');
 // Example: "-6, 2027" in "May 3-6, 2027".
@@ -86,13 +90,28 @@ function claimRangeDays(token) {
   }
 }
 
+/** A calendar tile prints the day on one line and the month above or below it. */
+function listStackedDates(cell) {
+  return matchSpans(cell, DAY_CELL).flatMap((span) => {
+    const neighbours = [cell.line.next, cell.line.previous].map((line) =>
+      findAlignedCell(cell, line),
+    );
+    const [month] = neighbours.flatMap((other) => (other ? matchSpans(other, MONTH_CELL) : []));
+    return month ? { ...span, groups: { ...span.groups, ...month.groups } } : [];
+  });
+}
+
 /** Adds a `date` token with the printed `parts` to `cell` for each date in it. */
 export function claimDates(cell) {
   if (!DIGIT.test(cell.folded)) return;
   const shortDates = matchSpans(cell, SHORT_DATE).filter((span) =>
     listAdjacentKinds(span).includes('date'),
   );
-  const tokens = [...DATE_PATTERNS.flatMap((pattern) => matchSpans(cell, pattern)), ...shortDates]
+  const tokens = [
+    ...DATE_PATTERNS.flatMap((pattern) => matchSpans(cell, pattern)),
+    ...shortDates,
+    ...listStackedDates(cell),
+  ]
     .map(({ groups, ...span }) => ({ ...span, kind: 'date', parts: readParts(groups) }))
     .filter((token) => claimToken(token));
   tokens.forEach(claimRangeDays);

@@ -1,7 +1,12 @@
-import { createListMatcher } from '../page/phrases.js';
+import { createListMatcher, parsePhraseList } from '../page/phrases.js';
 import { getSpanText, listSpanWords, listWithin, splitSpan, trimSpan } from '../page/spans.js';
-import { LODGING_WORDS, PASSENGER_TYPES, PERSON_TITLES } from '../vocabulary/names.js';
-import { isProperName, startsInLowerCase } from './properNames.js';
+import {
+  LODGING_WORDS,
+  NAME_PARTICLES,
+  PASSENGER_TYPES,
+  PERSON_TITLES,
+} from '../vocabulary/names.js';
+import { isProperName } from './properNames.js';
 
 const MAX_WORD_COUNT = 7;
 const DETAIL_KINDS = ['seat', 'coach', 'ticket', 'baggage'];
@@ -10,7 +15,7 @@ const NAME_SEPARATOR = /;| (?:and|und|et|y|e|en|&|\+) |(?:^| )\d{1,2}(?:[.)]\d?|
 // Example: "," in "Ana Silva, Rui Costa".
 const COMMA = /,/g;
 // Example: " (Adult)" or " - Seat 12A" after a name.
-const NAME_END = / ?[([<·•:]| [-–—] |,? \S{0,20}\d/;
+const NAME_END = / ?[([<·•:]| [-–—] |,? \S{0,20}\d|(?<=\p{Ll}{5})\. /u;
 // Example: "Ana-Maria O'Neil".
 const NAME_CHARACTERS = /^[\p{L} .'’/,-]+$/u;
 // Example: "DOE/JANE" or "Doe, Jane".
@@ -24,6 +29,7 @@ const LEADING_SEPARATORS = /^[ /.,]+/;
 // Example: "d" and "j" in "doe-jones".
 const WORD_INITIAL = /(?<!\p{L})\p{L}/gu;
 
+const PARTICLES = new Set(parsePhraseList(NAME_PARTICLES));
 export const matchTitles = createListMatcher(PERSON_TITLES);
 export const matchPassengerTypes = createListMatcher(PASSENGER_TYPES);
 const matchLodgingWords = createListMatcher(LODGING_WORDS);
@@ -61,15 +67,25 @@ function removeTitles(span) {
     .replace(JOINED_TITLE, '');
 }
 
+function isCapitalized(page, text) {
+  const isLowerCase = (word) => word === word.toLowerCase();
+  const words = text.split(WORD_SEPARATOR).filter(Boolean);
+  if (!page.hasMixedCase || words.every(isLowerCase)) return !page.hasMixedCase;
+  return (
+    !isLowerCase(words.at(-1)) && words.every((word) => !isLowerCase(word) || PARTICLES.has(word))
+  );
+}
+
 /** Returns the person's name that `span` starts with, or undefined. */
 export function readPersonName(page, span) {
   const nameSpan = cutOffDetails(span);
+  const text = removeTitles(nameSpan);
   const isName =
     NAME_CHARACTERS.test(getSpanText(nameSpan)) &&
-    !startsInLowerCase(page, nameSpan) &&
+    isCapitalized(page, text) &&
     isProperName(nameSpan, MAX_WORD_COUNT) &&
     matchLodgingWords(listSpanWords(nameSpan)).length === 0;
-  const name = isName ? formatPersonName(removeTitles(nameSpan)) : '';
+  const name = isName ? formatPersonName(text) : '';
   return name.includes(' ') && !name.includes('/') ? name : undefined;
 }
 

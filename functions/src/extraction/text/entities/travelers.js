@@ -2,6 +2,7 @@ import {
   findAlignedCell,
   isLabelCell,
   listFieldValues,
+  splitAtColon,
   splitLeadingLabels,
 } from '../page/labels.js';
 import { createListMatcher, getPhraseKey } from '../page/phrases.js';
@@ -18,6 +19,7 @@ import {
 const MAX_LIST_LINE_COUNT = 14;
 const MAX_MARKED_WORD_COUNT = 30;
 const MAX_TYPED_WORD_COUNT = 9;
+const MAX_HEADING_WORD_COUNT = 4;
 const NAME_LABEL_KINDS = ['traveler', 'name', 'filler', 'from', 'to', 'booking'];
 // Example: "DOE/JANE MRS" or "1.1DOE/JANE".
 const SLASHED_NAME = /^(?:\d\.\d? ?)?[a-z][a-z -]{1,30}\/ ?[a-z][a-z .-]{1,30}$/;
@@ -25,6 +27,8 @@ const SLASHED_NAME = /^(?:\d\.\d? ?)?[a-z][a-z -]{1,30}\/ ?[a-z][a-z .-]{1,30}$/
 const TYPE_OPENING = /[(,-] ?$/;
 // Example: "Coach 5" or "Seat: 17".
 const NUMBERED_FIELD = /^[a-z]+:? \d/;
+// Example: "Guests: 2".
+const FIELD_WITH_VALUE = /: .|\d/;
 // Example: "Ana" or "de Vries".
 const NAME_PART = /^[a-z][a-z '-]{1,30}$/;
 // Example: "," or "!" after a greeting.
@@ -70,6 +74,20 @@ function readSplitValue(page, span) {
   return isName ? [formatPersonName(parts.map((cell) => cell.text).join(' '))] : [];
 }
 
+/** Reads the list under a heading such as "Passengers and extras". */
+function listHeadedNames(page) {
+  const isHeading = ({ words, labels, text }) =>
+    words.length <= MAX_HEADING_WORD_COUNT &&
+    labels[0]?.start <= 1 &&
+    labels[0].values.includes('traveler') &&
+    !FIELD_WITH_VALUE.test(text);
+  return page.cells.filter(isHeading).flatMap(({ line }) => {
+    const cell = line.next?.cells[0];
+    const names = cell && !isAboutOtherField(cell) ? readPersonNames(page, getCellSpan(cell)) : [];
+    return names.length > 0 ? [...names, ...listFollowingNames(page, cell)] : [];
+  });
+}
+
 function listLabelledNames(page) {
   const names = listFieldValues(page.cells, isTravelerLabel).flatMap((span) => {
     const ownNames = readPersonNames(page, span);
@@ -77,6 +95,8 @@ function listLabelledNames(page) {
     return [...ownNames, ...listFollowingNames(page, span.cell)];
   });
   if (names.length > 0) return names;
+  const headedNames = listHeadedNames(page);
+  if (headedNames.length > 0) return headedNames;
   // "Reserved for Ana Silva" has no colon.
   return page.cells
     .filter((cell) => !isLabelCell(cell) && !cell.text.includes(':'))
@@ -100,7 +120,10 @@ function listComposedNames(page) {
 function hasTitle({ words, folded }) {
   const letterWords = words.filter(({ text }) => Number.isNaN(Number(text)));
   const [title] = matchTitles(letterWords);
-  return Boolean(title) && (title.start <= letterWords[1]?.start || SLASHED_NAME.test(folded));
+  return (
+    Boolean(title) &&
+    (title.start <= letterWords[1]?.start || SLASHED_NAME.test(folded.split(': ').at(-1)))
+  );
 }
 
 function hasPassengerType({ words, text }) {
@@ -123,7 +146,7 @@ function listMarkedNames(page) {
     .filter((cell) => cell.words.length <= MAX_MARKED_WORD_COUNT && !isLabelCell(cell))
     .filter((cell) => matchGreetings(cell.words)[0]?.start !== 0)
     .filter((cell) => hasTitle(cell) || hasPassengerType(cell) || hasSeatBeside(cell))
-    .flatMap((cell) => readPersonNames(page, getCellSpan(cell)));
+    .flatMap((cell) => readPersonNames(page, splitAtColon(cell)?.value ?? getCellSpan(cell)));
 }
 
 function listGreetedNames(page) {

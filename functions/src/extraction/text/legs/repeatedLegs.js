@@ -1,5 +1,6 @@
 // Mails repeat their itinerary: as a summary of a whole direction, in a headline, or once for each
 // traveler.
+import { findKind } from '../page/labels.js';
 
 function isSamePlace(mode, first, second) {
   return Boolean(first && second && mode.mergePlace(first, second));
@@ -75,6 +76,10 @@ export function findOwnerIndex(legs, span) {
     return from >= 0 && to > from;
   };
   if (legs.filter(hasRoute).length === 1) return legs.findIndex(hasRoute);
+  const [direction] = span.cell.labels.filter(({ values }) =>
+    findKind(values, ['outbound', 'return']),
+  );
+  if (direction && legs.length === 2) return direction.values.includes('outbound') ? 0 : 1;
   const getStartAbove = (leg) =>
     Math.max(
       ...leg.copies.map(({ range }) => (range.firstLine <= line.index ? range.firstLine : -1)),

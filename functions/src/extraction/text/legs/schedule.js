@@ -12,6 +12,7 @@ const SCORES = {
   reversedTimes: -3,
   extraTime: -1.5,
   extraLabelledTime: -4,
+  dateBeside: 2.2,
   dateAbove: 1.8,
   dateBelow: 1.3,
   arrivalDate: 0.2,
@@ -60,6 +61,18 @@ export function readTimes(tokens) {
   return { departure, arrival, score };
 }
 
+/** True when a table prints `date` directly above or below `time`. */
+function isStacked(date, time) {
+  const { cell } = date;
+  const isTable = cell.line.cells.length > 1 && time?.cell.line.cells.length > 1;
+  return isTable && Math.abs(date.row - time.row) === 1 && cell.column === time.cell.column;
+}
+
+function scoreDatePosition(date, departure) {
+  if (date.row === departure?.row || isStacked(date, departure)) return SCORES.dateBeside;
+  return date.row > departure?.row ? SCORES.dateBelow : SCORES.dateAbove;
+}
+
 function belongsToArrival(date, { departure, arrival }) {
   return date.role === 'arrival' || (date.row === arrival?.row && date.row !== departure.row);
 }
@@ -79,7 +92,7 @@ function chooseStartDate(dates, times) {
     const isFirstOfRow = dates.find(({ row }) => row === date.row) === date;
     return (
       (date.role === 'departure' ? 200 : 0) +
-      (date.row === departure.row ? 200 : 0) +
+      (date.row === departure.row || isStacked(date, departure) ? 200 : 0) +
       (isFirstOfRow ? 100 : 0) +
       (date.index < departure.index ? 100 : 0) -
       Math.abs(date.index - departure.index)
@@ -105,7 +118,7 @@ export function readDates(dates, times) {
   const endDate = otherDates.find((date) => isArrivalDate(date, startDate, times));
   const conflictCount = otherDates.filter((date) => date.value !== endDate?.value).length;
   const score =
-    (startDate.row > times.departure?.row ? SCORES.dateBelow : SCORES.dateAbove) +
+    scoreDatePosition(startDate, times.departure) +
     (endDate ? SCORES.arrivalDate : 0) +
     conflictCount * SCORES.conflictingDate;
   return { startDate, endDate, isArrivalDay: belongsToArrival(startDate, times), score };

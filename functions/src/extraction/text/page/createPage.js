@@ -15,6 +15,8 @@ const MAX_LABEL_WORD_COUNT = 7;
 const LINK = /[<([]?(?:https?:\/\/|mailto:|www\.|\b[\w.+-]{1,64}@)[^\s>)\]]+[>)\]]?/gi;
 // Example: "[image: logo]", a soft hyphen or the asterisks of "*bold*".
 const MARKUP = /\[(?:image|cid):[^\]]{0,100}\]|[\p{Cf}\u034f\ufe0f*]/giu;
+// Example: the dots of "Seat ........ 12A".
+const LEADER = /(?<!\.)\.{4,}:? ?/;
 // Example: a no-break space.
 const WHITESPACE = /\s+/g;
 // Example: "a", "7" or "→", but not a rule of dashes.
@@ -76,6 +78,15 @@ export function createCell(rawText, position = {}) {
   };
 }
 
+function splitAtLeader(cell) {
+  const [label, value] = cell.text.slice(0, MAX_CELL_LENGTH).split(LEADER, 2);
+  if (!value) return [cell];
+  return [
+    { ...cell, text: label },
+    { ...cell, text: value, column: cell.column + 1 },
+  ];
+}
+
 function isHeaderRow(cells) {
   const labelCount = cells.filter((cell) => cell.labelKinds.length > 0).length;
   return labelCount >= 2 && labelCount > cells.length / 2;
@@ -111,6 +122,7 @@ export function createPage(lines, { referenceDate, subject, senderName, isOcr = 
     if (page.cells.length >= MAX_CELL_COUNT) break;
     const cells = line.cells
       .slice(0, MAX_CELLS_PER_LINE)
+      .flatMap(splitAtLeader)
       .map((cell) => createCell(cell.text, cell))
       .filter((cell) => CONTENT.test(cell.text));
     if (cells.length > 0) appendLine(page, cells);

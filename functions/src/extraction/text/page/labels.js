@@ -38,9 +38,16 @@ export function findHeaderCell(cell) {
   const labelsItsRow = above?.right && !above.line.isHeader && !cell.right && !cell.left;
   if (above && isLabelCell(above) && !labelsItsRow && !hasValueBeside(above)) return above;
 
-  let line = cell.line;
-  for (let count = 0; count < MAX_TABLE_LINE_COUNT && line?.cells.length > 1; count += 1) {
-    if (line.isHeader) return findAlignedCell(cell, line);
+  const columnCount = cell.line.cells.length;
+  let { line } = cell;
+  let isInterrupted = false;
+  for (let count = 0; count < MAX_TABLE_LINE_COUNT && line && columnCount > 1; count += 1) {
+    if (line.isHeader) {
+      // After a remark between the rows, only a full row still belongs to the table.
+      const isFullRow = line.cells.length === columnCount && columnCount > 3;
+      return !isInterrupted || isFullRow ? findAlignedCell(cell, line) : undefined;
+    }
+    isInterrupted ||= line.cells.length === 1;
     line = line.previous;
   }
   return undefined;

@@ -4,6 +4,9 @@ const NON_ASCII_CHARACTER = /[\u0080-\uffff]/g;
 const WORD = /[\p{L}\p{N}]+/gu;
 // Example: ",\n  " between two phrases of a vocabulary list.
 const LIST_SEPARATOR = /[,\n]\s*/;
+// Example: "ü", which is also written "ue".
+const UMLAUT = /[äöüß]/g;
+const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 const UNDECOMPOSED_LETTERS = { ß: 's', ø: 'o', ł: 'l', ı: 'i', đ: 'd', æ: 'a', '’': "'" };
 
 function foldCharacter(character) {
@@ -32,7 +35,8 @@ export function getPhraseKey(text) {
 
 /** Returns the phrase keys of a list whose entries are separated by commas or line breaks. */
 export function parsePhraseList(list) {
-  return list.split(LIST_SEPARATOR).map(getPhraseKey).filter(Boolean);
+  const spellings = `${list}\n${list.replace(UMLAUT, (letter) => UMLAUT_SPELLINGS[letter])}`;
+  return [...new Set(spellings.split(LIST_SEPARATOR).map(getPhraseKey).filter(Boolean))];
 }
 
 /** `{ seat: 'seat, siège' }` → `[['seat', 'seat'], ['siege', 'seat']]`. */

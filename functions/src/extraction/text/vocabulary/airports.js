@@ -159,14 +159,14 @@ export const AMBIGUOUS_CODES = `the, and, for, you, are, not, all, any, can, has
   day, new, old, now, out, off, our, see, get, use, add, app, age, air, bag, car, fee, pay, way, web
   via, non, max, min, may, top, hot, big, low, sea, man, san, sao, los, las, les, del, des, den, der
   die, das, dem, ein, und, von, vom, mit, aus, auf, bei, bis, zum, zur, ihr, sie, uhr, ist, hin, est
-  par, sur, une, vol, vos, aux, pas, con, por, una, sin, ida, mas, que, com, dos, sua, seu, uma, voo
+  par, sur, une, vol, vos, aux, pas, con, por, una, sin, mas, que, com, dos, sua, seu, uma, voo
   dal, ore, tuo, tua, van, het, een, tot, uur, met, uit, aan, rio, ben, ana, eva, tom, tim, sam, lee
   doe, ian, joe, jim, bob, ann, dan, luz, paz, rua, ave, bus, ice, eco, std, sta, int, row, seq, tap`;
 
 /** Abbreviations on tickets that never mean the airport with that code. */
 export const NON_AIRPORT_CODES = `eur, usd, gbp, chf, sek, nok, dkk, pln, czk, brl, cad, aud, jpy, aed
   vat, iva, tva, btw, tax, cet, gmt, utc, pst, pdt, edt, cst, cdt, bst, mez, pnr, pin, pdf, sms, faq
-  adt, chd, inf, pax, mrs, dep, arr, ref, tel, fax, usa, uae, klm, sas, tui, ltd, inc, mon, tue, wed
+  ida, adt, chd, inf, pax, mrs, dep, arr, ref, tel, fax, usa, uae, klm, sas, tui, ltd, inc, mon, tue, wed
   thu, fri, sat, sun, jan, feb, mar, apr, jun, jul, aug, sep, oct, nov, dec, hrs, kgs, pcs, tkt`;
 
 /** Short names of airlines, by code. */

@@ -73,7 +73,7 @@ const BOOKING_LABELS = {
     booking no, booking id, confirmation, confirmation number, confirmation code, conf
     reservation number, reservation code, reservation no, reservation id, locator, pnr
     buchungsnummer, buchungsnr, buchungscode, buchungsreferenz, bestätigungsnummer
-    bestätigungscode, reservierungsnummer, reservierungsnr, reservierungscode, auftragsnummer
+    bestätigungscode, bestätigungsnr, filekey, código de check in, reservierungsnummer, reservierungsnr, reservierungscode, auftragsnummer
     vorgangsnummer, vorgangs nr, referenz, dossier, numéro de réservation, n de réservation
     code de réservation, localizador, referencia, número de reserva, código de reserva
     código da reserva, número da reserva, n de reserva, confirmación, confirmação
@@ -82,7 +82,7 @@ const BOOKING_LABELS = {
     reserveringscode, bevestigingsnummer, bevestigingscode, referentie, bokningsreferens
     bokningsnummer`,
   booking: `booking, reservation, itinerary, order, trip, buchung, reservierung, auftrag
-    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido
+    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido, compra
     itinerario, prenotazione, ordine, boeking, reservering, boekingsbevestiging, ordernummer
     bestelnummer, bokning`,
   ticket: `ticket, tickets, e ticket, eticket, voucher, ticketnummer, fahrkarte, billet, billete
@@ -90,7 +90,8 @@ const BOOKING_LABELS = {
   traveler: `passenger, passengers, pax, traveler, travelers, traveller, travellers, guest, guests
     driver, renter, reservation holder, booked by, booked for, prepared for, reserved for, who's going, passagier
     passagiere, fluggast, fluggäste, fahrgast, reisende, reisender, gast, gäste, gastname, fahrer
-    hauptfahrer, mieter, passager, passagers, voyageur, voyageurs, client, conducteur, pasajero
+    hauptfahrer, mieter, passager, passagers, voyageur, voyageurs, voyageuse, passagère, conductrice, au nom de, client, pasajera, viajera
+    quiénes viajan, a nombre de, passageira, em nome de, passeggera, a nome di, op naam van, conducteur, pasajero
     pasajeros, viajero, viajeros, huésped, huéspedes, titular, cliente, conductor, passageiro
     passageiros, viajante, viajantes, hóspede, hóspedes, condutor, motorista, passeggero
     passeggeri, viaggiatore, viaggiatori, ospite, ospiti, conducente, guidatore, intestatario
@@ -117,7 +118,8 @@ const GENERAL_LABELS = {
     waiting time, transfer time, issued, issue, booked on, booking date, date of booking
     reservation date, order date, purchase, purchased, printed, created, sent, paid, payment
     payments, charged, transaction, invoice, expires, expiry, birth, cancel, cancellation, refund
-    refundable, hours, valid until, einstieg, einsteigen, einsteigezeit, boardingzeit, schließt
+    refundable, hours, valid until, not valid, nicht gültig, non valable, no válido, não válido
+    non valido, niet geldig, storno, fällig, due, anulación, horaires de l'agence, einstieg, einsteigen, einsteigezeit, boardingzeit, schließt
     schliesst, annahmeschluss, meldeschluss, dauer, reisedauer, flugdauer, flugzeit, fahrzeit
     reisezeit, fahrtdauer, umsteigezeit, umstiegszeit, buchungsdatum, gebucht am, ausgestellt
     ausstellungsdatum, erstellt, rechnungsdatum, zahlung, stornierung, stornierbar, stornieren
@@ -156,7 +158,7 @@ const GENERAL_LABELS = {
     type, travel, journey, rental, record, included, checked, hold, assigned, selected, reserved
     ihr, ihre, dein, deine, der, des, die, und, am, um, nummer, daten, ortszeit, anreisende, votre
     vos, le, la, les, l, d, et, numéro, détails, prévu, prévue, principal, voyage, tu, su, el, los
-    y, datos, detalles, código, viaje, o, sua, seu, do, dos, e, dados, detalhes, viagem, il, tuo
+    y, datos, detalles, código, viaje, último, última, ultimo, dernier, letzter, o, sua, seu, do, dos, e, dados, detalhes, viagem, il, tuo
     tua, di, della, dei, dell, dati, dettagli, codice, principale, viaggio, je, jouw, uw, het, en
     op, om, gegevens, reis, adult, adults, erwachsener, adulte, adulto, volwassene`,
 };

@@ -40,12 +40,16 @@ export const STREET_WORDS = `street, st, road, rd, avenue, ave, av, avda, lane, 
 
 export const PERSON_TITLES = `m, mr, mrs, ms, miss, mstr, mx, dr, prof, herr, herrn, frau, mme, mlle
   monsieur, madame, sr, sra, srta, señor, señora, senhor, senhora, sig, sig ra, signor, signora, dhr
-  mevr, mw, heer, mevrouw`;
+  mevr, mw, heer, meneer, mevrouw, cliente, client`;
 
 export const PASSENGER_TYPES = `adult, adults, adt, child, chd, infant, youth, senior, erwachsener
   erwachsene, kind, adulte, enfant, adulto, adulta, niño, criança, bambino, volwassene`;
 
-export const GREETINGS = `dear, hi, hello, hallo, guten tag, liebe, lieber, sehr geehrter
+/** The only words of a person's name that may be in lower case. */
+export const NAME_PARTICLES = `van, von, de, der, den, ter, ten, te, zu, da, das, do, dos, di, del
+  della, la, le, du, y, e, i, d, al, el, bin, ben`;
+
+export const GREETINGS = `moin, servus, grüezi, estimado a, prezado a, caro a, dear, hi, hello, hallo, guten tag, liebe, lieber, sehr geehrter
   sehr geehrte, bonjour, cher, chère, hola, estimado, estimada, olá, caro, cara, oi, prezado, prezada
   gentile, ciao, buongiorno, beste, geachte, hoi`;
 

@@ -42,7 +42,8 @@ export const TOPICS = {
     autohuur, autoverhuur, voertuig, of vergelijkbaar, of gelijkwaardig, bestuurder`,
   // Bookings that have dates and times too, but are none of the four types.
   unsupported: `bus, buses, coach station, flixbus, ferry, vessel, cruise, taxi, shuttle, chauffeur
-    car park, parking, restaurant, table, appointment, concert, cinema, parcel, delivery, fernbus
+    car park, parking, restaurant, table, appointment, concert, cinema, parcel, delivery, shipping, shipped, dispatched, qty, versand
+    artikel, expédition, envío, artículo, articolo, articoli, magazzino, verzending, fernbus
     busbahnhof, zob, fähre, parkplatz, parkhaus, tisch, termin, paket, lieferung, autocar
     gare routière, traversée, rendez vous, colis, livraison, autobús, aparcamiento, mesa, cita
     paquete, autocarro, ônibus, rodoviária, encomenda, traghetto, parcheggio, tavolo, appuntamento
