@@ -4,6 +4,7 @@ import { sendMutation } from '../services/mutations.js';
 import { createUserCache } from '../services/persistence.js';
 import { createAccount } from './accountStore.js';
 import { applyMutation } from './applyMutation.js';
+import { createEmergencyStore } from './emergencyStore.js';
 import { createMutationQueue } from './mutationQueue.js';
 import { createOnlineActions } from './onlineActions.js';
 import { createQueuedActions } from './queuedActions.js';
@@ -61,6 +62,7 @@ export async function loadUserStores({
     connection,
     onTripLost: removeTrip,
   });
+  const emergency = createEmergencyStore({ firebase, storage, cache });
   const exitingTripIds = new Set();
   let isSyncing = false;
 
@@ -109,7 +111,7 @@ export async function loadUserStores({
     [tripSync, account, queue].forEach((part) => part.stop());
   }
 
-  await Promise.all([records.load(), account.load(), queue.load()]);
+  await Promise.all([records.load(), account.load(), queue.load(), emergency.getState().load()]);
 
   return {
     userId,
@@ -117,6 +119,7 @@ export async function loadUserStores({
     tripViews,
     account: account.store,
     queue: queue.store,
+    emergency,
     startSync,
 
     close() {

@@ -4,11 +4,20 @@ import countryRows from '../data/countries.json' with { type: 'json' };
 // The distance from "A" to the regional indicator symbol for A. A pair of them renders as a flag.
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 0x41;
 
+// Example: "United Kingdom" or "Cayman Islands".
+const NAME_WITH_ARTICLE = /^(United|Netherlands|Philippines|Bahamas|Gambia)|(Islands|Republic)$/;
+
 const namesByCode = new Map(countryRows.map(([code, name]) => [code, name]));
 
 /** The English name of a country, or undefined for an unknown `countryIso2`. */
 export function getCountryName(countryIso2) {
   return namesByCode.get(countryIso2);
+}
+
+/** The name as it follows "in" or "of": "Portugal", but "the United Kingdom". */
+export function getCountryNameInSentence(countryIso2) {
+  const name = getCountryName(countryIso2);
+  return NAME_WITH_ARTICLE.test(name) ? `the ${name}` : name;
 }
 
 export function getCountryFlag(countryIso2) {
