@@ -22,6 +22,10 @@ export default {
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   setupFiles: ['<rootDir>/test/support/environment.js', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.js'],
+  // This package declares only an "import" condition, and Jest runs these tests as CommonJS.
+  moduleNameMapper: {
+    '^@bwip-js/generic$': '<rootDir>/node_modules/@bwip-js/generic/dist/bwip-js-gen.mjs',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   testTimeout: 90_000,

@@ -37,6 +37,7 @@ export function createSceneContext({ admin, browser }) {
 
   return {
     admin,
+    outputDirectory: OUTPUT_DIRECTORY,
     openPage,
     seedDemo: () => seedDemoData(admin, { isIsolated: true }),
 

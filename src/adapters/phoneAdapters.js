@@ -1,7 +1,7 @@
 import { device } from './device.js';
 import { NativeDateTimePicker } from './NativeDateTimePicker.js';
 import { createNotifications } from './notifications.js';
-import { printer } from './printer.js';
+import { createPrinter } from './printer.js';
 import { shareSheet } from './shareSheet.js';
 
 /** Call it while the entry module loads: a background task must be defined before React starts. */
@@ -10,7 +10,7 @@ export function createPhoneAdapters(firebase) {
     device,
     DateTimePicker: NativeDateTimePicker,
     notifications: createNotifications({ firebase, device }),
-    printer,
+    printer: createPrinter(shareSheet),
     shareSheet,
   };
 }

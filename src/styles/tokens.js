@@ -18,6 +18,15 @@ export const colors = {
   white: '#FFFFFF',
 };
 
+/** For what is scanned or printed: the boarding pass and the PDF itinerary. */
+export const paperColors = {
+  text: '#0A0A0F',
+  secondaryText: '#5C5A65',
+  accent: '#7A5F14',
+  border: '#DEDCD4',
+  tint: '#F6F4EC',
+};
+
 /** Appends `opacity` to a "#RRGGBB" colour. The default is the tint behind chips and icons. */
 export function getTint(color, opacity = 0.15) {
   return `${color}${Math.round(opacity * 255)

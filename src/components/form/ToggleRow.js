@@ -1,4 +1,5 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { colors } from '../../styles/tokens.js';
 import { RowContent } from '../base/ListRow.js';
 import { Touchable } from '../base/Touchable.js';
@@ -7,12 +8,7 @@ import { Touchable } from '../base/Touchable.js';
 export function ToggleRow({ title, subtitle, value, onChange }) {
   const indicator = (
     <View aria-hidden style={styles.indicator}>
-      <Switch
-        value={value}
-        trackColor={{ false: colors.control, true: colors.accent }}
-        ios_backgroundColor={colors.control}
-        thumbColor={colors.text}
-      />
+      <Switch value={value} color={colors.accent} />
     </View>
   );
   return (
