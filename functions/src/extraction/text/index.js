@@ -2,13 +2,14 @@
 // values, legs/ groups them into journeys, and bookings/ assembles each type.
 import { BOOKING_TYPES } from '../../../domain/bookingSchema.js';
 import { createDraft, getMomentFieldNames, markDoubtful } from '../draft.js';
+import { chooseConfirmationCode } from './bookings/confirmationCodes.js';
 import { readFlights } from './bookings/flights.js';
 import { readRentals } from './bookings/rentals.js';
 import { readStays } from './bookings/stays.js';
 import { readTrains } from './bookings/trains.js';
 import { annotatePage } from './entities/annotatePage.js';
 import { isCancellation } from './entities/cancellation.js';
-import { chooseReference, listReferences } from './entities/references.js';
+import { listReferences } from './entities/references.js';
 import { listTravelers } from './entities/travelers.js';
 import { createPage } from './page/createPage.js';
 import { removeForwardHeaders } from './page/forwardHeaders.js';
@@ -56,11 +57,9 @@ export function readTextDrafts(lines, context) {
   const isOffer = references.length === 0 && countPageTopic(page, 'offer') > 0;
   if (isOffer) return [];
   const travelers = listTravelers(page);
-  const isShared =
-    new Set(bookings.map(({ type }) => type)).size > 1 ||
-    bookings.filter(({ type }) => type === 'hotel').length > 1;
-  return bookings.map(({ type, range, tokens, ...fields }) => {
-    const confirmationCode = chooseReference(references, range, isShared);
+  return bookings.map((booking) => {
+    const { type, range, tokens, ...fields } = booking;
+    const confirmationCode = chooseConfirmationCode(references, booking, bookings);
     const draft = createDraft(type, { ...fields, confirmationCode, travelers, isCancelled });
     const isUnproven = type === 'hotel' && !confirmationCode && travelers.length === 0;
     return isUnproven ? markDoubtful(draft, getMomentFieldNames(type).start) : draft;

@@ -16,6 +16,8 @@ export const matchAgencyWords = createListMatcher(AGENCY_WORDS);
 /** Returns the sender's name if the page repeats it, which sets a business apart from a friend. */
 export function findSenderBusiness({ sender, cells }) {
   const [firstWord] = sender.words;
-  const isRepeated = cells.some(({ words }) => words.some(({ text }) => text === firstWord?.text));
+  const isRepeated =
+    cells.some(({ words }) => words.some(({ text }) => text === firstWord?.text)) ||
+    sender.topics.length > 0;
   return isRepeated && matchAgencyWords(sender.words).length === 0 ? sender.text : undefined;
 }

@@ -5,10 +5,11 @@ import { listAirportMentions } from '../entities/airportMentions.js';
 import { listBaggageAllowances } from '../entities/baggage.js';
 import { listAircraftSeats } from '../entities/seats.js';
 import { findLegs } from '../legs/findLegs.js';
-import { findOwnerIndex, mergeRepeatedLegs } from '../legs/repeatedLegs.js';
+import { mergeRepeatedLegs } from '../legs/repeatedLegs.js';
 import { getSpanText, listFragments, listTokens } from '../page/spans.js';
 import { countPageTopic, listNearbyCells } from '../page/topics.js';
-import { distributeValues, isAbout, listDoubtfulFields } from './legDetails.js';
+import { listDoubtfulFields } from './doubts.js';
+import { distributeValues, findOwnerIndex, findServiceNumber, isAbout } from './legDetails.js';
 
 const MAX_CANDIDATE_COUNT = 4;
 const MIN_CERTAIN_PLACE_WEIGHT = 1;
@@ -101,15 +102,6 @@ function isFlight(page, leg) {
   return isAbout(page, leg, 'flight', hasRoute ? bonus : 0);
 }
 
-/** A lone leg takes the page's only flight number, wherever that is printed. */
-function findLoneNumber(page) {
-  const flights = listTokens([page.subject, ...page.cells], 'number').flatMap(
-    (t) => t.flight ?? [],
-  );
-  const strong = flights.filter(({ weight }) => weight >= 0.8);
-  return strong.every(({ value }) => value === strong[0].value) ? strong[0] : undefined;
-}
-
 /** The airline table has each code's present holder, so a name printed beside the leg wins. */
 function findAirlineName(page, leg, flightNumber) {
   const listedName = flightNumber && getAirlineOfFlight(flightNumber)?.name;
@@ -136,7 +128,7 @@ export function readFlights(page, usedTokens) {
   const seatsByLeg = distributeValues(legs, listAircraftSeats(page));
   const allowances = listBaggageAllowances(page);
   return legs.map((leg, index) => {
-    const number = leg.number ?? (legs.length === 1 ? findLoneNumber(page) : undefined);
+    const number = findServiceNumber(page, legs, leg, 'flight');
     const { from, to } = chooseAirports(leg, mode.mentions);
     const allowance =
       allowances.find((span) => findOwnerIndex(legs, span) === index) ?? allowances[0];

@@ -1,6 +1,6 @@
 import { getDaysBetween } from '../../../../domain/time.js';
 import { isAddressCell } from '../entities/addresses.js';
-import { isProperName } from '../entities/properNames.js';
+import { isProperName, listSentenceWords } from '../entities/properNames.js';
 import {
   isLabelCell,
   isPreposition,
@@ -8,12 +8,12 @@ import {
   listFieldValues,
   splitAtColon,
 } from '../page/labels.js';
-import { getSpanText, listWithin, subtractSpans, trimSpan } from '../page/spans.js';
-import { countPageTopic, getLineRange, getTopicScore } from '../page/topics.js';
+import { getFoldedText, getSpanText, listWithin, subtractSpans, trimSpan } from '../page/spans.js';
+import { getLineRange, getTopicScore, listNearbyCells } from '../page/topics.js';
 import { RENTAL_COMPANIES } from '../vocabulary/topics.js';
 import { createNameFinder, findSenderBusiness } from './businessNames.js';
-import { listDoubtfulFields } from './legDetails.js';
-import { listSections, pairSections } from './periods.js';
+import { listDoubtfulFields } from './doubts.js';
+import { listSections, pairSections } from './sections.js';
 
 const MAX_RENTAL_DAY_COUNT = 120;
 const MAX_PLACE_WORD_COUNT = 16;
@@ -29,6 +29,9 @@ const OTHER_KINDS = [
 // Example: "Same as pick-up" or "wie Abholung".
 const SAME_PLACE =
   /^(?:same|wie|gleiche|identique|meme|mism[ao]|mesm[ao]|stess[ao]|idem|zelfde|dezelfde)\b/;
+// Example: "from " or "at our " before a place.
+const PLACE_PREPOSITION =
+  /\b(?:from|at|in|am|bei|a|au|en|em|no|presso|op|bij) (?:(?:our|the|unserer|notre|nuestra|ons|onze) )?/;
 // Example: "Golf or similar".
 const VEHICLE = /\b(?:similar|similaire|simile|ahnlich|vergelijkbaar)\b/;
 
@@ -58,6 +61,15 @@ function stripLabels(span) {
   return result;
 }
 
+/** In "collect your car from Faro Airport at", the place follows the preposition. */
+function cutFromSentence(span) {
+  if (span.cell.words.length <= MAX_PLACE_WORD_COUNT && listSentenceWords(span).length === 0)
+    return span;
+  const preposition = PLACE_PREPOSITION.exec(getFoldedText(span));
+  if (!preposition || span.start === 0) return span;
+  return trimSpan({ ...span, start: span.start + preposition.index + preposition[0].length });
+}
+
 /** Returns the spans of `section` that could name a place, in order. */
 function listPlaces(section) {
   return section.spans
@@ -68,6 +80,7 @@ function listPlaces(section) {
         listWithin(span.cell.tokens, span).filter(({ kind }) => kind !== 'number'),
       ),
     )
+    .map(cutFromSentence)
     .map(stripLabels)
     .filter((span) => {
       const kinds = listAdjacentKinds(span);
@@ -107,20 +120,19 @@ function readMoment(section, sections) {
 
 /** Returns the car rentals of `page` as `{ type, range, tokens, ...draft fields }`. */
 export function readRentals(page, usedTokens) {
-  const company = findCompany([page.sender, page.subject]);
-  if (countPageTopic(page, 'car') === 0 && !company) return [];
   const sections = listSections(page, ['pickup'], ['dropoff', 'return'], usedTokens);
   const [labelledCompany] = listFieldValues(page.cells, (kinds) => kinds.includes('company'));
   return pairSections(sections, isValidRental).flatMap(({ start, end }) => {
     const range = getLineRange([start.marker, end.marker, end.dates[0]]);
+    const company = findCompany([page.sender, page.subject, ...listNearbyCells(page, range, 3)]);
     const carScore = getTopicScore(page, range, 'car') + (company ? 6 : 0);
-    if (carScore < getTopicScore(page, range, 'unsupported')) return [];
+    if (carScore <= getTopicScore(page, range, 'unsupported')) return [];
     const pickup = findPlace(sections.starts, start);
     const dropoff = findPlace(sections.ends, end);
     return {
       type: 'car',
       range,
-      tokens: [start.dates[0], start.times[0], end.dates[0], end.times[0]].filter(Boolean),
+      tokens: listNearbyCells(page, range, 0).flatMap((cell) => cell.tokens),
       start: readMoment(start, sections.starts),
       end: readMoment(end, sections.ends),
       details: {

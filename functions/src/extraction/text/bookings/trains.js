@@ -7,7 +7,8 @@ import { getSpanText, listTokens } from '../page/spans.js';
 import { countPageTopic, listNearbyCells } from '../page/topics.js';
 import { RAIL_OPERATORS } from '../vocabulary/topics.js';
 import { createNameFinder } from './businessNames.js';
-import { distributeValues, isAbout, listDoubtfulFields } from './legDetails.js';
+import { listDoubtfulFields } from './doubts.js';
+import { distributeValues, findServiceNumber, isAbout } from './legDetails.js';
 
 const MIN_PLACE_WEIGHT = 0.4;
 const MIN_CERTAIN_PLACE_WEIGHT = 1.3;
@@ -66,7 +67,7 @@ export function readTrains(page, usedTokens) {
         operator: labelledOperator
           ? getSpanText(labelledOperator)
           : findOperator([...nearbyCells, page.sender, page.subject, ...page.cells]),
-        trainNumber: leg.number?.value,
+        trainNumber: findServiceNumber(page, legs, leg, 'train')?.value,
         fromStation: leg.origin.name,
         toStation: leg.destination.name,
         coach: coachesByLeg[index][0],

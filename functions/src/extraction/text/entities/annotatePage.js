@@ -1,6 +1,7 @@
 // Adds the tokens that every reader needs to a page, and the role that its label gives each.
 import { findLabelKind, isLabelCell } from '../page/labels.js';
 import { listSpanWords, listTokens } from '../page/spans.js';
+import { WEEKDAY_NAMES } from '../vocabulary/calendar.js';
 import { claimDates } from './dates.js';
 import { resolveDates } from './resolveDates.js';
 import { claimServiceNumbers } from './serviceNumbers.js';
@@ -68,8 +69,14 @@ function findTrailingRole(token) {
   return isOnlyLabel ? MOMENT_KINDS.find((kind) => label?.values.includes(kind)) : undefined;
 }
 
-/** The hours in which a ticket is valid are not the times of a train. */
+function startsWithWeekdayRange({ words, tokens }) {
+  const isWeekday = (word) => WEEKDAY_NAMES.has(word?.text) && word.end <= tokens[0].start;
+  return isWeekday(words[0]) && isWeekday(words[1]) && tokens[0].kind === 'time';
+}
+
+/** Opening hours, and the hours in which a ticket is valid, are not the times of a journey. */
 function isValidityPeriod(cell) {
+  if (startsWithWeekdayRange(cell)) return true;
   if (cell.line.cells.some(({ text }) => END_OF_DAY.test(text))) return true;
   return (
     findLabelKind(cell.tokens[0], ['validity']) !== undefined ||

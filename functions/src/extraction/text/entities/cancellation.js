@@ -1,19 +1,17 @@
 import { createListMatcher } from '../page/phrases.js';
-import { getCellSpan, listSpanWords, splitSpan } from '../page/spans.js';
+import { listSentences, listSpanWords } from '../page/spans.js';
 import { CANCELLATION_NOUNS, CANCELLED_PHRASES, CONDITION_WORDS } from '../vocabulary/topics.js';
 
 const MAX_SENTENCE_WORD_COUNT = 30;
 // An announcement comes first; further down, the same words belong to the terms.
 const MAX_LINE_COUNT = 25;
-// Example: ". " between two sentences.
-const SENTENCE_END = /[.!?] /g;
 
 const matchCancelled = createListMatcher(CANCELLED_PHRASES);
 const matchSubjectPhrases = createListMatcher(`${CANCELLED_PHRASES}, ${CANCELLATION_NOUNS}`);
 const matchConditions = createListMatcher(CONDITION_WORDS);
 
 function announces(cell, matchPhrases) {
-  return splitSpan(getCellSpan(cell), SENTENCE_END)
+  return listSentences(cell)
     .map(listSpanWords)
     .some(
       (words) =>

@@ -5,8 +5,7 @@ import {
   listAdjacentKinds,
   splitAtColon,
 } from '../page/labels.js';
-import { findBest, getSpanText, isOverlapping, matchSpans } from '../page/spans.js';
-import { getLineDistance } from '../page/topics.js';
+import { getSpanText, isOverlapping, matchSpans } from '../page/spans.js';
 import { isLabelSpan, listSentenceWords } from './properNames.js';
 
 // Example: "K7QX2M", "100 000 001", "4820.917.365" or "HT-2027-0451".
@@ -24,6 +23,9 @@ const LETTER_CODE = /^[a-z]{6,8}$/i;
 const CODE_OPENING = /(?:^|[:#([] ?)$/;
 // Example: "#", "(" or "n. " before a code.
 const NUMBER_SIGN = /(?:[#(]|\bn[ro°]?\.? ?[o°]? )$/;
+// Example: "VD7MQS" in "KQ/VD7MQS", as reservation systems print it.
+const CARRIER_LOCATOR = /(?<=^[a-z\d]{2}\/)[a-z\d]{6}$/g;
+const UNLABELLED_WEIGHT = 1.2;
 const KIND_WEIGHTS = { reference: 3, booking: 2, ticket: 1 };
 const MIN_CODE_LENGTH = 5;
 
@@ -77,34 +79,23 @@ function weighLabel(span) {
   return weight || weighDistantLabel(span, copula !== '');
 }
 
+function toReference(span, weight) {
+  return { ...span, weight, value: getSpanText(span).replace(GROUP_SEPARATOR, '').toUpperCase() };
+}
+
 /** Returns the booking references of `page`, each a span with its `value` and `weight`. */
 export function listReferences(page) {
   const isNearLabel = ({ line }) =>
     [...line.cells, ...(line.previous?.cells ?? [])].some((cell) =>
       hasReferenceLabel(cell, Object.keys(KIND_WEIGHTS)),
     );
-  return [...page.cells, page.subject]
+  const cells = [...page.cells, page.subject];
+  const labelled = cells
     .filter(isNearLabel)
     .flatMap((cell) => matchSpans(cell, CODE))
-    .filter((span) => isCode(page, span))
-    .map((span) => ({
-      ...span,
-      value: getSpanText(span).replace(GROUP_SEPARATOR, '').toUpperCase(),
-      weight: weighLabel(span),
-    }))
+    .filter((span) => span.end - span.start >= MIN_CODE_LENGTH - 1 && isCode(page, span))
+    .map((span) => toReference(span, weighLabel(span)))
     .filter(({ weight }) => weight > 0);
-}
-
-/**
- * Returns the reference of the booking on the lines of `range`. One inside or just above that range
- * wins when `isShared` says that the page holds several kinds of booking.
- */
-export function chooseReference(references, range, isShared) {
-  const getScore = (reference) => {
-    const distance = getLineDistance(reference, range);
-    const isBelow = reference.cell.line.index > range.lastLine;
-    const nearness = isShared ? 2 / (1 + distance + (isBelow ? 0.5 : 0)) : 0;
-    return reference.weight + nearness;
-  };
-  return findBest(references, getScore)?.value;
+  const unlabelled = cells.flatMap((cell) => matchSpans(cell, CARRIER_LOCATOR));
+  return [...labelled, ...unlabelled.map((span) => toReference(span, UNLABELLED_WEIGHT))];
 }

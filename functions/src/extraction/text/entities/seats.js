@@ -6,7 +6,7 @@ const AIRCRAFT_SEAT =
   /(?<![a-z\d.,:])0?(?<row>[1-9]\d?|0[1-9])(?:-?| (?=[a-l](?![ ][a-z]{2})))(?<letter>[a-l])(?![a-z\d])/g;
 // Example: "71", "12B" or "A12", but not a count, a price or a class.
 const TRAIN_SEAT =
-  /(?<![a-z\d.,:])(?:\d{1,3}[a-f]?|[a-f]\d{1,2})(?![a-z\d]|[.,:]\d| ?[€$£%]| x\b)/g;
+  /(?<![a-z\d.,:])(?:\d{1,3}(?:-?[a-f])?|[a-f]\d{1,2})(?![a-z\d]|[.,:]\d| ?[€$£%]| x\b)/g;
 // Example: "005" or "C".
 const COACH = /(?<![a-z\d.,:])(?:\d{1,3}|[a-z]\d?)(?![a-z\d]|[.,:]\d)/g;
 // Example: ", ", " and " or " (window), " between two seats of a list.
@@ -69,7 +69,7 @@ function listLabelledValues(page, pattern, kind) {
     })
     .map((span) => ({
       ...span,
-      value: getSpanText(span).replace(LEADING_ZEROS, '').toUpperCase(),
+      value: getSpanText(span).replace(LEADING_ZEROS, '').replace('-', '').toUpperCase(),
     }));
 }
 

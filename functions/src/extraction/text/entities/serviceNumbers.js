@@ -1,6 +1,6 @@
 // Recognizes flight and train numbers. One `number` token may be readable as both: "FR 9612".
 import { getAirline } from '../../../../domain/airlines.js';
-import { findLabelKind, listAdjacentKinds } from '../page/labels.js';
+import { findKind, findLabelKind, listAdjacentKinds } from '../page/labels.js';
 import { createListMatcher, parsePhraseList } from '../page/phrases.js';
 import { claimToken, getSpanText, listSpanWords, listTokens, matchSpans } from '../page/spans.js';
 import { findPageAirline, listAirlineNames } from './airlines.js';
@@ -32,7 +32,8 @@ const matchTrainCategories = createListMatcher(`ice, ic, ec, ece, ecx, en, nj, r
   eurostar, tha, thalys, ave, avlo, alvia, avant, md, euromed, iryo, ap, alfa pendular, intercidades
   fr, fa, fb, av, frecciarossa, frecciargento, frecciabianca, italo, rv, reg, regionale
   regionale veloce, regional, intercity, intercity direct, intercity notte, icn, icd, eurocity
-  nightjet, railjet, railjet xpress, sprinter, eip, eic, tlk, sc, acela, snabbtåg`);
+  nightjet, railjet, railjet xpress, sprinter, eip, eic, tlk, sc, acela, snabbtåg, nozomi, hikari, kodama
+  sakura, hayabusa, ktx`);
 
 function formatFlight(carrier, digits) {
   return `${carrier.toUpperCase()}${Number(digits)}`;
@@ -55,7 +56,8 @@ function weighCodedFlight(page, span, kinds) {
   if (kinds.includes('flight') && !kinds.includes('reference')) {
     return isWord && (!isKnown || ['no', 'nr'].includes(carrier) || digits.length < 2) ? 0 : 1;
   }
-  if (['reference', 'seat', 'ticket'].some((kind) => kinds.includes(kind))) return 0;
+  if (findKind(kinds, ['reference', 'ticket']) || (kinds.includes('seat') && digits.length < 3))
+    return 0;
   if (digits.length < 2 && (!isKnown || !isAlone(span) || /\d/.test(carrier))) return 0;
   if (isWord && !isAlone(span)) return 0;
   if (page.hasMixedCase && !isCapitalized) return 0;
@@ -89,7 +91,10 @@ function readBareFlight(page, span) {
     name &&
     NAME_GAP.test(cell.folded.slice(name.end, start)) &&
     (name.start === 0 || cell.words.length < 7);
-  const codeCell = isAlone(span) && cell.left?.text.length === 2 ? cell.left : undefined;
+  const codeCell =
+    isAlone(span) && cell.left?.text.length === 2 && !findKind(kinds, ['seat', 'coach', 'other'])
+      ? cell.left
+      : undefined;
   const codedAirline = codeCell && getAirline(codeCell.text.toUpperCase());
   if (!isLabelled && !isNamed && !codedAirline) return undefined;
   const airline = codedAirline ?? names.at(-1)?.airline ?? findPageAirline(page, cell);

@@ -17,7 +17,17 @@ import { isProperName, listSentenceWords, startsInLowerCase } from './properName
 
 const MAX_WORD_COUNT = 7;
 const ROUTE_KINDS = ['from', 'to', 'departure', 'arrival', 'location'];
-const OTHER_KINDS = ['traveler', 'name', 'reference', 'carrier', 'operatedBy', 'seat', 'coach'];
+const OTHER_KINDS = [
+  'traveler',
+  'name',
+  'reference',
+  'carrier',
+  'operatedBy',
+  'seat',
+  'coach',
+  'train',
+  'unrelatedTime',
+];
 // Example: " → ", " - " or " to ".
 const ROUTE_SEPARATOR =
   / ?(?:[→➔➝➜⇒►▶>]|-+>|<>) ?| [-–—] | (?:to|nach|naar|vers|para|a(?! coruna)|per) /g;

@@ -3,7 +3,7 @@ import { claimToken, listTokens, matchSpans } from '../page/spans.js';
 
 // Example: "1h 30m", "2 hrs 01 mins", "3 Std. 5 Min." or "45 min".
 const DURATION =
-  /(?<![\d:.])\d{1,2} ?(?:h|hrs?|hours?|std|u|uur)\.?,? ?\d{1,2} ?(?:m|mn|mins?|minutes?)\b|\b\d{1,3} ?min\b/g;
+  /(?<![\d:.])\d{1,2} ?(?:h|hrs?|hours?|std|u|uur)\.?,? ?\d{1,2} ?(?:m|mn|mins?|minutes?)\b|\b\d{1,3} ?min\b|\b\d\d?:\d\d std\b/g;
 // Example: "UTC+02:00".
 const UTC_OFFSET = /(?:utc|gmt) ?[+-] ?\d\d?(?::?\d\d)?|(?<=:\d\d)\+\d\d:\d\d/g;
 // Example: "07:45", "7:45:00 p.m.", "7:45p" or "07:45 Uhr".

@@ -6,8 +6,9 @@ import {
   splitLeadingLabels,
 } from '../page/labels.js';
 import { createListMatcher, getPhraseKey } from '../page/phrases.js';
-import { getCellSpan, getSpanText, splitSpan, trimSpan } from '../page/spans.js';
+import { getCellSpan, getSpanText, matchSpans, splitSpan, trimSpan } from '../page/spans.js';
 import { GREETINGS } from '../vocabulary/names.js';
+import { isAddressCell } from './addresses.js';
 import {
   formatPersonName,
   matchPassengerTypes,
@@ -20,6 +21,7 @@ const MAX_LIST_LINE_COUNT = 14;
 const MAX_MARKED_WORD_COUNT = 30;
 const MAX_TYPED_WORD_COUNT = 9;
 const MAX_HEADING_WORD_COUNT = 4;
+const MAX_OPENING_CELL_COUNT = 10;
 const NAME_LABEL_KINDS = ['traveler', 'name', 'filler', 'from', 'to', 'booking'];
 // Example: "DOE/JANE MRS" or "1.1DOE/JANE".
 const SLASHED_NAME = /^(?:\d\.\d? ?)?[a-z][a-z -]{1,30}\/ ?[a-z][a-z .-]{1,30}$/;
@@ -29,6 +31,10 @@ const TYPE_OPENING = /[(,-] ?$/;
 const NUMBERED_FIELD = /^[a-z]+:? \d/;
 // Example: "Guests: 2".
 const FIELD_WITH_VALUE = /: .|\d/;
+// Example: "Travel time: ".
+const FIELD_START = /^[^:(,-]{1,25}: /;
+// Example: ", Ana Silva!" in "Thanks, Ana Silva!".
+const ADDRESSED_NAME = /(?<=^[^,]{2,40}, )[^,.!]{5,40}(?=[.!])/g;
 // Example: "Ana" or "de Vries".
 const NAME_PART = /^[a-z][a-z '-]{1,30}$/;
 // Example: "," or "!" after a greeting.
@@ -41,7 +47,8 @@ function isTravelerLabel(kinds) {
   return isOnlyName || (kinds.includes('traveler') && !kinds.includes('other'));
 }
 
-function isAboutOtherField({ labels, topics, isPlace }) {
+function isAboutOtherField({ text, labels, topics, isPlace }) {
+  if (FIELD_START.test(text)) return true;
   const isOtherLabel = ({ start, values }) =>
     start === 0
       ? !values.some((kind) => NAME_LABEL_KINDS.includes(kind))
@@ -159,10 +166,19 @@ function listGreetedNames(page) {
   });
 }
 
+function listAddressedNames(page) {
+  return page.cells
+    .slice(0, MAX_OPENING_CELL_COUNT)
+    .filter((cell) => !isAddressCell(cell))
+    .flatMap((cell) => matchSpans(cell, ADDRESSED_NAME))
+    .flatMap((span) => readPersonName(page, span) ?? []);
+}
+
 /** Returns the names of the travelers. The person greeted counts only when no other is named. */
 export function listTravelers(page) {
   const named = [...listLabelledNames(page), ...listComposedNames(page), ...listMarkedNames(page)];
-  const names = named.length > 0 ? named : listGreetedNames(page);
+  const names =
+    named.length > 0 ? named : [...listGreetedNames(page), ...listAddressedNames(page)].slice(0, 1);
   const getKey = (name) => getPhraseKey(name).split(' ').sort().join();
   return [...new Map(names.map((name) => [getKey(name), name])).values()];
 }

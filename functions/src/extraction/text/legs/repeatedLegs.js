@@ -1,6 +1,5 @@
 // Mails repeat their itinerary: as a summary of a whole direction, in a headline, or once for each
 // traveler.
-import { findKind } from '../page/labels.js';
 
 function isSamePlace(mode, first, second) {
   return Boolean(first && second && mode.mergePlace(first, second));
@@ -51,40 +50,4 @@ export function mergeRepeatedLegs(legs, mode) {
     }
   }
   return legs.filter((leg) => kept.includes(leg));
-}
-
-/**
- * Returns the index of the leg that the value at `span` belongs to: the leg whose number or route
- * its line repeats, or else the last leg that starts above it. -1 means that it is above them all.
- */
-export function findOwnerIndex(legs, span) {
-  const { line } = span.cell;
-  const numbers = line.cells.flatMap((cell) => cell.tokens).filter(({ kind }) => kind === 'number');
-  const numberedIndexes = legs.flatMap((leg, index) =>
-    numbers.some(({ flight, train }) =>
-      [flight, train].some((n) => n && n.value === leg.number?.value),
-    )
-      ? [index]
-      : [],
-  );
-  if (numberedIndexes.length === 1) return numberedIndexes[0];
-  const hasRoute = ({ origin, destination }) => {
-    const codes = line.cells.flatMap(({ words }) => words.map(({ text }) => text.toUpperCase()));
-    const [from, to] = [origin, destination].map((place) =>
-      codes.findIndex((code) => place?.candidates?.includes(code)),
-    );
-    return from >= 0 && to > from;
-  };
-  if (legs.filter(hasRoute).length === 1) return legs.findIndex(hasRoute);
-  const [direction] = span.cell.labels.filter(({ values }) =>
-    findKind(values, ['outbound', 'return']),
-  );
-  if (direction && legs.length === 2) return direction.values.includes('outbound') ? 0 : 1;
-  const getStartAbove = (leg) =>
-    Math.max(
-      ...leg.copies.map(({ range }) => (range.firstLine <= line.index ? range.firstLine : -1)),
-    );
-  const starts = legs.map(getStartAbove);
-  const lastStart = Math.max(...starts);
-  return lastStart < 0 ? -1 : starts.lastIndexOf(lastStart);
 }

@@ -3,6 +3,7 @@
 import { LABELS } from '../vocabulary/labels.js';
 import { TOPICS } from '../vocabulary/topics.js';
 import { createPhraseMatcher, foldText, listVocabularyEntries, splitWords } from './phrases.js';
+import { reflowLines } from './reflow.js';
 
 // An itinerary comes early; whatever lies past these limits is small print.
 const MAX_LINE_COUNT = 1500;
@@ -15,8 +16,6 @@ const MAX_LABEL_WORD_COUNT = 7;
 const LINK = /[<([]?(?:https?:\/\/|mailto:|www\.|\b[\w.+-]{1,64}@)[^\s>)\]]+[>)\]]?/gi;
 // Example: "[image: logo]", a soft hyphen or the asterisks of "*bold*".
 const MARKUP = /\[(?:image|cid):[^\]]{0,100}\]|[\p{Cf}\u034f\ufe0f*]/giu;
-// Example: the dots of "Seat ........ 12A".
-const LEADER = /(?<!\.)\.{4,}:? ?/;
 // Example: a no-break space.
 const WHITESPACE = /\s+/g;
 // Example: "a", "7" or "→", but not a rule of dashes.
@@ -78,15 +77,6 @@ export function createCell(rawText, position = {}) {
   };
 }
 
-function splitAtLeader(cell) {
-  const [label, value] = cell.text.slice(0, MAX_CELL_LENGTH).split(LEADER, 2);
-  if (!value) return [cell];
-  return [
-    { ...cell, text: label },
-    { ...cell, text: value, column: cell.column + 1 },
-  ];
-}
-
 function isHeaderRow(cells) {
   const labelCount = cells.filter((cell) => cell.labelKinds.length > 0).length;
   return labelCount >= 2 && labelCount > cells.length / 2;
@@ -118,11 +108,10 @@ export function createPage(lines, { referenceDate, subject, senderName, isOcr = 
     referenceDate,
     isOcr,
   };
-  for (const line of lines.slice(0, MAX_LINE_COUNT)) {
+  for (const rawCells of reflowLines(lines.slice(0, MAX_LINE_COUNT))) {
     if (page.cells.length >= MAX_CELL_COUNT) break;
-    const cells = line.cells
+    const cells = rawCells
       .slice(0, MAX_CELLS_PER_LINE)
-      .flatMap(splitAtLeader)
       .map((cell) => createCell(cell.text, cell))
       .filter((cell) => CONTENT.test(cell.text));
     if (cells.length > 0) appendLine(page, cells);

@@ -8,6 +8,9 @@ const OTHER_NAMES = parsePhraseList(`date, sent, to, cc, reply to, datum, gesend
   envoyé, à, pour, fecha, enviado, enviado el, para, data, enviada, inviato, a, verzonden, aan`);
 // Example: "Subject: Your booking".
 const HEADER = /^\*?(?<name>[\p{L} -]{1,12}):\*? ?(?<value>.*)$/u;
+// Example: "On 3 May 2027 at 09:00, Ana wrote:".
+const REPLY_HEADER =
+  /(?:wrote|a écrit|escribió|escreveu|ha scritto|(?:schrieb|schreef) [^:]{1,100}) ?:$/i;
 // Example: ' <a@example.com>' after a sender's name.
 const ADDRESS = /[<[(]|\S{1,64}@/;
 
@@ -42,5 +45,11 @@ export function removeForwardHeaders(lines) {
     original.subject = header.value;
     original.senderName = sender?.value.split(ADDRESS)[0].replaceAll('"', '') ?? '';
   });
-  return { ...original, lines: lines.filter((_, index) => !removedIndexes.has(index)) };
+  return {
+    ...original,
+    lines: lines.filter(
+      (line, index) =>
+        !removedIndexes.has(index) && !REPLY_HEADER.test(line.cells.at(-1)?.text ?? ''),
+    ),
+  };
 }

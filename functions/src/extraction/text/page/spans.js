@@ -2,6 +2,8 @@
 const LEADING_PUNCTUATION = /^[^\p{L}\p{N}]+/u;
 // Example: " (" or "," at the end of a text. A closing bracket or full stop belongs to the text.
 const TRAILING_PUNCTUATION = /[^\p{L}\p{N}).]{1,20}$/u;
+// Example: ". " between two sentences, but not after an abbreviation such as "max.".
+const SENTENCE_END = /(?<=\S{4}|\d[a-z]{2})[.!?] /g;
 
 export function getSpanText({ cell, start, end }) {
   return cell.text.slice(start, end);
@@ -51,6 +53,10 @@ export function subtractSpans(span, gaps) {
   return starts
     .map((start, index) => trimSpan({ ...span, start, end: gaps[index]?.start ?? span.end }))
     .filter(({ start, end }) => end > start);
+}
+
+export function listSentences(cell) {
+  return splitSpan(getCellSpan(cell), SENTENCE_END);
 }
 
 /** Returns the parts of `cell` that no token covers. */

@@ -1,4 +1,4 @@
-import { getPhraseKey } from '../page/phrases.js';
+import { getPhraseKey, parsePhraseList } from '../page/phrases.js';
 
 const LOCALES = ['en', 'de', 'de-AT', 'fr', 'es', 'pt', 'it', 'nl', 'sv', 'da', 'nb'];
 // Abbreviations in these languages collide with ordinary words, so only full names are read.
@@ -37,3 +37,16 @@ export const WEEKDAY_NAMES = new Set([
   ).flat(),
   ...IRREGULAR_WEEKDAY_NAMES,
 ]);
+
+/** Small numbers in words, as in "three nights". */
+export const COUNTS_BY_WORD = new Map(
+  [
+    'one, eine, une, una, uma, een',
+    'two, zwei, deux, dos, duas, due, twee',
+    'three, drei, trois, tres, tre, drie',
+    'four, vier, quatre, cuatro, quatro, quattro',
+    'five, fünf, cinq, cinco, cinque, vijf',
+    'six, sechs, seis, sei, zes',
+    'seven, sieben, sept, siete, sete, sette, zeven',
+  ].flatMap((list, index) => parsePhraseList(list).map((word) => [word, index + 1])),
+);

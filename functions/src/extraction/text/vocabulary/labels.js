@@ -58,7 +58,7 @@ const STAY_AND_RENTAL_LABELS = {
     abholort, abholstation, abholdatum, abholzeit, anmietung, anmietstation, mietbeginn, übernahme
     prise en charge, retrait, recogida, retiro, levantamento, retirada, recolha, ritiro, ophalen
     ophaallocatie, ophaaldatum, ophaaltijd, afhalen`,
-  dropoff: `drop off, dropoff, dropping off, rental end, rückgabe, rückgabeort, rückgabestation
+  dropoff: `drop off, dropoff, dropping off, drop it, rental end, rückgabe, rückgabeort, rückgabestation
     rückgabedatum, rückgabezeit, abgabe, mietende, restitution, devolución, entrega, devolução
     riconsegna, restituzione, consegna, inleveren, inleverlocatie, inleverdatum, inlevertijd
     terugbrengen`,
@@ -79,16 +79,17 @@ const BOOKING_LABELS = {
     código da reserva, número da reserva, n de reserva, confirmación, confirmação
     codice di prenotazione, codice prenotazione, numero di prenotazione, numero prenotazione
     conferma, riferimento, boekingsnummer, boekingscode, boekingsreferentie, reserveringsnummer
-    reserveringscode, bevestigingsnummer, bevestigingscode, referentie, bokningsreferens
+    reserveringscode, bevestigingsnummer, bevestigingsnr, boekingsnr, reserveringsnr, auftragsnr
+    bevestigingscode, referentie, bokningsreferens
     bokningsnummer`,
   booking: `booking, reservation, itinerary, order, trip, buchung, reservierung, auftrag
-    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido, compra
+    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido, compra, reservación, contrat, contract
     itinerario, prenotazione, ordine, boeking, reservering, boekingsbevestiging, ordernummer
     bestelnummer, bokning`,
   ticket: `ticket, tickets, e ticket, eticket, voucher, ticketnummer, fahrkarte, billet, billete
     bilhete, biglietto, jízdenka`,
   traveler: `passenger, passengers, pax, traveler, travelers, traveller, travellers, guest, guests
-    driver, renter, reservation holder, booked by, booked for, prepared for, reserved for, who's going, passagier
+    driver, renter, occupant, reservation holder, booked by, booked for, prepared for, reserved for, who's going, passagier
     passagiere, fluggast, fluggäste, fahrgast, reisende, reisender, gast, gäste, gastname, fahrer
     hauptfahrer, mieter, passager, passagers, voyageur, voyageurs, voyageuse, passagère, conductrice, au nom de, client, pasajera, viajera
     quiénes viajan, a nombre de, passageira, em nome de, passeggera, a nome di, op naam van, conducteur, pasajero
@@ -115,7 +116,7 @@ const GENERAL_LABELS = {
   unrelatedTime: `boarding, boards, board by, gate closes, gate closure, gate opens, closes, close
     closing, opens, opening, deadline, latest, bag drop, baggage drop, be at, duration, travel time
     journey time, flight time, flying time, total time, layover, stopover, connection time
-    waiting time, transfer time, issued, issue, booked on, booking date, date of booking
+    waiting time, transfer time, issued, issue, booked on, booking date, of booking, confirmation date, expiration
     reservation date, order date, purchase, purchased, printed, created, sent, paid, payment
     payments, charged, transaction, invoice, expires, expiry, birth, cancel, cancellation, refund
     refundable, hours, valid until, not valid, nicht gültig, non valable, no válido, não válido
@@ -133,12 +134,14 @@ const GENERAL_LABELS = {
     uitgifte, boekingsdatum, geboekt op, betaling, annuleren, annulering, openingstijden`,
   validity: `valid, validity, gültig, gültigkeit, geltungsdauer, valable, validité, válido, validez
     validade, validità, geldig, geldigheid`,
-  previous: `previous, previously, old, original, originally, former, was, instead of, bisher
+  previous: `before the change, vor der änderung, avant modification, antes del cambio
+    antes da alteração, prima della modifica, voor de wijziging, previous, previously, old, original, originally, former, was, instead of, bisher
     bisherige, bisheriger, ursprünglich, ursprüngliche, ursprünglicher, alt, alte, alter, vorher
     statt, anstatt, ancien, ancienne, anciens, initial, initiale, initialement, au lieu de
     anterior, antes, antiguo, antigo, en lugar de, em vez de, precedente, originale, originario
     vecchio, invece di, anziché, oud, oude, oorspronkelijk, oorspronkelijke, vorige, in plaats van`,
-  current: `new, now, updated, revised, neu, neue, neuer, neues, jetzt, aktuell, nouveau, nouvel
+  current: `after the change, nach der änderung, après modification, después del cambio, después
+    depois, depois da alteração, dopo la modifica, na de wijziging, nachher, new, now, updated, revised, neu, neue, neuer, neues, jetzt, aktuell, nouveau, nouvel
     nouvelle, nouveaux, nuevo, nueva, nuevos, ahora, novo, nova, novos, agora, nuovo, nuova, nuovi
     nieuw, nieuwe`,
   // Fields that are not read. Knowing them keeps their values apart from the others.

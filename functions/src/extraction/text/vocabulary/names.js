@@ -38,7 +38,7 @@ export const STREET_WORDS = `street, st, road, rd, avenue, ave, av, avda, lane, 
   boulevard, blvd, bd, highway, place, rue, quai, chemin, allée, route, calle, carrer, avenida, paseo
   plaza, carretera, rua, praça, largo, travessa, estrada, via, viale, piazza, corso, vicolo`;
 
-export const PERSON_TITLES = `m, mr, mrs, ms, miss, mstr, mx, dr, prof, herr, herrn, frau, mme, mlle
+export const PERSON_TITLES = `m, mr, mrs, ms, miss, mstr, mx, dr, prof, hr, herr, herrn, frau, mme, mlle
   monsieur, madame, sr, sra, srta, señor, señora, senhor, senhora, sig, sig ra, signor, signora, dhr
   mevr, mw, heer, meneer, mevrouw, cliente, client`;
 
@@ -49,7 +49,8 @@ export const PASSENGER_TYPES = `adult, adults, adt, child, chd, infant, youth, s
 export const NAME_PARTICLES = `van, von, de, der, den, ter, ten, te, zu, da, das, do, dos, di, del
   della, la, le, du, y, e, i, d, al, el, bin, ben`;
 
-export const GREETINGS = `moin, servus, grüezi, estimado a, prezado a, caro a, dear, hi, hello, hallo, guten tag, liebe, lieber, sehr geehrter
+export const GREETINGS = `moin, servus, grüß gott, guten morgen, guten abend, good morning, good afternoon, kia ora
+  grüezi, estimado a, prezado a, caro a, dear, hi, hello, hallo, guten tag, liebe, lieber, sehr geehrter
   sehr geehrte, bonjour, cher, chère, hola, estimado, estimada, olá, caro, cara, oi, prezado, prezada
   gentile, ciao, buongiorno, beste, geachte, hoi`;
 

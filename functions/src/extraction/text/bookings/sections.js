@@ -87,7 +87,21 @@ function createSection(marker, rivals, usedTokens) {
     spans
       .flatMap((span) => listWithin(listBookingTokens([span.cell], kind), span))
       .filter((token) => !usedTokens.has(token));
-  return { marker, spans, dates: listValues('date'), times: listValues('time') };
+  const dates = listValues('date');
+  // "Apr 29" may stand above "Check in after 4 PM".
+  const { cell } = marker;
+  const above = cell.line.cells.length > 1 && findAlignedCell(cell, cell.line.previous);
+  const isDateNear = dates[0]?.cell.line.index <= cell.line.index + 1;
+  const datesAbove =
+    above?.tokens?.length === 1 && cell.tokens.length > 0 && !isDateNear
+      ? listBookingTokens([above], 'date')
+      : [];
+  return {
+    marker,
+    spans,
+    dates: [...datesAbove.filter((date) => !date.role && !usedTokens.has(date)), ...dates],
+    times: listValues('time'),
+  };
 }
 
 /** Returns `{ starts, ends }`: the sections under labels of `startKinds` and of `endKinds`. */
@@ -120,21 +134,4 @@ export function pairSections({ starts, ends }, isValidPeriod) {
     if (isBetter) periods.set(key, { start, end });
   }
   return [...periods.values()];
-}
-
-/** Returns the pairs of dates that are printed as a range, in one cell or in neighbouring ones. */
-export function listDateRanges(page, usedTokens, isValidPeriod) {
-  const dates = listBookingTokens([...page.cells, page.subject], 'date').filter(
-    (d) => !usedTokens.has(d),
-  );
-  return dates
-    .slice(1)
-    .map((end, index) => [dates[index], end])
-    .filter(([start, end]) => {
-      const lineGap = end.cell.line.index - start.cell.line.index;
-      return lineGap >= 0 && lineGap <= 4 && isValidPeriod(start.value, end.value);
-    })
-    .sort(
-      (first, second) => (first[0].cell !== first[1].cell) - (second[0].cell !== second[1].cell),
-    );
 }
