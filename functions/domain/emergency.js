@@ -8,10 +8,14 @@ export const EMERGENCY_SERVICES = ['police', 'ambulance', 'fire'];
 export const COORDINATE_SCALE = 10_000;
 
 const EMBASSY_KINDS = ['embassy', 'consulate', 'honorary', 'other'];
-const MAX_CURRENT_AGE_DAYS = 3 * 365;
+const MAX_CURRENT_AGE_DAYS = 5 * 365;
 
 const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/, 'Expected an upper-case ISO2 code');
 const serviceNumberSchema = z.string().regex(/^\+?\d{2,15}$/, 'Expected a string of digits');
+// Example: "+351 21 392 4000".
+const phoneSchema = z
+  .string()
+  .regex(/^\+[1-9]( ?\d){6,14}$/, 'Expected "+", then digits and spaces');
 
 const provenanceFields = {
   verifiedAt: dateSchema,
@@ -35,8 +39,8 @@ export const embassySchema = z.strictObject({
   forNationality: countryCodeSchema,
   kind: z.enum(EMBASSY_KINDS).default('embassy'),
   name: z.string().min(1),
-  phone: z.e164().optional(),
-  afterHoursPhone: z.e164().optional(),
+  phone: phoneSchema.optional(),
+  afterHoursPhone: phoneSchema.optional(),
   address: z.string().min(1).optional(),
   ...provenanceFields,
 });

@@ -1,18 +1,18 @@
 // A reminder is `{ id, fireAt, title, body, data: { tripId, bookingId } }`. A trip here is
 // `{ trip, members, bookings, flightStatusesByBookingId }`.
-import { formatFlightNumber } from './airlines.js';
 import { isTransportLeg, UNKNOWN_TIME_ZONE } from './booking.js';
+import { formatServiceNumber, getStopName } from './bookingText.js';
 import { getCurrentFlightStatus, getDelayMinutes, getExpectedTimes } from './flightStatus.js';
 import { formatDate, formatDuration } from './format.js';
+import { listMemberBookings } from './myPlan.js';
 import { addMinutes, toLocal } from './time.js';
-import { findTravelerMember } from './travelers.js';
 import { DEFAULT_NOTIFICATIONS } from './userSchema.js';
 
 /** iOS keeps no more pending notifications than this. */
-export const MAX_PENDING_REMINDERS = 64;
+const MAX_PENDING_REMINDERS = 64;
 
-export const CHECK_IN_LEAD_MINUTES = 24 * 60;
-export const DEPARTURE_LEAD_MINUTES = { flight: 3 * 60, train: 60 };
+const CHECK_IN_LEAD_MINUTES = 24 * 60;
+const DEPARTURE_LEAD_MINUTES = { flight: 3 * 60, train: 60 };
 
 const FINAL_STATES = ['departed', 'landed', 'cancelled'];
 
@@ -26,12 +26,6 @@ function isAwaitingDeparture({ booking, status }, now) {
   );
 }
 
-function isTraveling(userId, { travelers, createdBy }, members) {
-  if (travelers.length === 0) return true;
-  const userIds = travelers.flatMap((name) => findTravelerMember(name, members)?.userId ?? []);
-  return userIds.length > 0 ? userIds.includes(userId) : createdBy === userId;
-}
-
 /** The flights and trains of a trip that have yet to leave, each as `{ booking, status }`. */
 export function listUpcomingLegs({ bookings, flightStatusesByBookingId }, now) {
   return bookings
@@ -39,14 +33,12 @@ export function listUpcomingLegs({ bookings, flightStatusesByBookingId }, now) {
     .filter((leg) => isAwaitingDeparture(leg, now));
 }
 
-function getLegName({ type, details }) {
-  if (type === 'train') return details.trainNumber ? `train ${details.trainNumber}` : 'your train';
-  return details.flightNumber ? formatFlightNumber(details.flightNumber) : 'your flight';
+function getLegName(booking) {
+  return formatServiceNumber(booking) || `your ${booking.type}`;
 }
 
-function describeRoute({ details }) {
-  const origin = details.fromIata ?? details.fromStation;
-  const destination = details.toIata ?? details.toStation;
+function describeRoute(booking) {
+  const [origin, destination] = ['start', 'end'].map((side) => getStopName(booking, side));
   return origin && destination ? `${origin} → ${destination} leaves` : 'It leaves';
 }
 
@@ -87,14 +79,12 @@ function listLegReminders(leg, { checkInReminders, departureReminders }) {
 /** The user's next reminders across `trips`, soonest first. `toggles` is their `notifications`. */
 export function listReminders({ trips, userId, toggles, now }) {
   const listTripReminders = (view) =>
-    listUpcomingLegs(view, now)
-      .filter(({ booking }) => isTraveling(userId, booking, view.members))
-      .flatMap((leg) =>
-        listLegReminders(leg, { ...DEFAULT_NOTIFICATIONS, ...toggles }).map((reminder) => ({
-          ...reminder,
-          data: { tripId: view.trip.id, bookingId: leg.booking.id },
-        })),
-      );
+    listUpcomingLegs({ ...view, bookings: listMemberBookings(view, userId) }, now).flatMap((leg) =>
+      listLegReminders(leg, { ...DEFAULT_NOTIFICATIONS, ...toggles }).map((reminder) => ({
+        ...reminder,
+        data: { tripId: view.trip.id, bookingId: leg.booking.id },
+      })),
+    );
   return trips
     .flatMap(listTripReminders)
     .filter(({ fireAt }) => fireAt > now)
@@ -102,15 +92,20 @@ export function listReminders({ trips, userId, toggles, now }) {
     .slice(0, MAX_PENDING_REMINDERS);
 }
 
-/** What to cancel and what to schedule so that `pendingReminders` become `reminders`. */
-export function diffReminders(pendingReminders, reminders) {
+/**
+ * What to cancel and what to schedule so that `pendingReminders` become `reminders`. A pending one
+ * that is already due stays, because Android may deliver it some minutes late.
+ */
+export function diffReminders(pendingReminders, reminders, now) {
   const isPending = (reminder) =>
     pendingReminders.some((pending) =>
       ['id', 'fireAt', 'title', 'body'].every((field) => pending[field] === reminder[field]),
     );
   const ids = new Set(reminders.map(({ id }) => id));
   return {
-    obsoleteIds: pendingReminders.map(({ id }) => id).filter((id) => !ids.has(id)),
+    obsoleteIds: pendingReminders
+      .filter(({ id, fireAt }) => !ids.has(id) && fireAt > now)
+      .map(({ id }) => id),
     changedReminders: reminders.filter((reminder) => !isPending(reminder)),
   };
 }

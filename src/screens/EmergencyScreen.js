@@ -37,7 +37,7 @@ export function EmergencyScreen({ navigation }) {
     >
       {!countryIso2 && hasLocationFailed ? (
         <Column isFlexible style={styles.picker}>
-          {renderNotice('Choose the country you’re in.')}
+          {renderNotice('Choose your country below.')}
           <CountryList onSelect={chooseCountry} />
         </Column>
       ) : (
@@ -56,7 +56,7 @@ export function EmergencyScreen({ navigation }) {
                 <Button
                   isCompact
                   variant="text"
-                  title="Sources and licences"
+                  title="Data credits"
                   onPress={() => navigation.navigate('DataCredits')}
                 />
               </>

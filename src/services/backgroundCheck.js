@@ -52,8 +52,6 @@ export async function runBackgroundCheck({ firebase, device, notifications }) {
   const trips = await Promise.all(records.map((record) => fetchLiveTrip(firebase, record, now)));
   const toggles = (await cache.read('account'))?.profile?.notifications;
   if (hasSignedOut()) return;
-  await scheduleReminders(
-    notifications,
-    listReminders({ trips: trips.flat(), userId, toggles, now }),
-  );
+  const reminders = listReminders({ trips: trips.flat(), userId, toggles, now });
+  await scheduleReminders({ notifications, reminders, now });
 }

@@ -43,12 +43,13 @@ export function notifyNewAlerts({ cache, notifications, alerts, now }) {
 }
 
 /** Makes `reminders` the pending notifications, touching only those that differ. */
-export function scheduleReminders(notifications, reminders) {
+export function scheduleReminders({ notifications, reminders, now }) {
   return runSerially(async () => {
     const isGranted = (await notifications.getPermission()) === 'granted';
     const { obsoleteIds, changedReminders } = diffReminders(
       await notifications.listScheduled(),
       isGranted ? reminders : [],
+      now,
     );
     for (const id of obsoleteIds) await notifications.cancelScheduled(id);
     for (const reminder of changedReminders) await notifications.scheduleNotification(reminder);

@@ -34,7 +34,7 @@ export function createNotificationSync({ user, session, device, notifications })
     });
     if (alerts)
       notifyNewAlerts({ cache: user.cache, notifications, alerts, now }).catch(logSyncError);
-    scheduleReminders(notifications, reminders).catch(logSyncError);
+    scheduleReminders({ notifications, reminders, now }).catch(logSyncError);
   }
 
   function requestSync() {

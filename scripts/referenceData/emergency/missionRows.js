@@ -1,4 +1,5 @@
 // The row layouts that src/data/embassies.js reads.
+import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { listAirports } from '../../../functions/domain/airports.js';
 import { COORDINATE_SCALE } from '../../../functions/domain/emergency.js';
 import { getDistanceKilometers } from './missions.js';
@@ -24,6 +25,12 @@ function describeLocality(row) {
   return nearest ? `${nearest.city} area` : row.city;
 }
 
+/** Adds spaces to an E.164 number. One whose digits the library would change is left as it is. */
+function formatPhone(e164) {
+  const grouped = e164 && parsePhoneNumberWithError(e164).formatInternational();
+  return grouped.replaceAll(' ', '') === e164 ? grouped : e164;
+}
+
 function toScaledCoordinate(text) {
   return text ? Math.round(Number(text) * COORDINATE_SCALE) : null;
 }
@@ -35,9 +42,9 @@ export function toGovernmentRow(row) {
     row.sending_iso2,
     row.kind,
     hasCityInName ? row.name : `${row.name}, ${row.city}`,
-    row.phone_e164,
+    formatPhone(row.phone_e164),
     row.phone_region,
-    row.emergency_phone_e164,
+    formatPhone(row.emergency_phone_e164),
     row.address,
     row.as_of,
     SOURCES[row.source].name,
@@ -50,7 +57,7 @@ export function toMappedRow(row) {
     row.sending_iso2,
     row.kind,
     describeLocality(row),
-    row.phone_e164,
+    formatPhone(row.phone_e164),
     toScaledCoordinate(row.latitude),
     toScaledCoordinate(row.longitude),
     ...(DISTINCTIVE_NAME.test(row.name) ? [row.name] : []),
@@ -61,7 +68,7 @@ export function toHotline(row) {
   return {
     forNationality: row.sending_iso2,
     name: row.name,
-    phone: row.phone_e164,
+    phone: formatPhone(row.phone_e164),
     isAlwaysOpen: row.stated_24_hours === 'yes',
     verifiedAt: row.as_of,
     isVerified: true,

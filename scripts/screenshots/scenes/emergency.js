@@ -32,7 +32,7 @@ export async function captureEmergencyTab({ seedDemo, openPage, capture }) {
   await changeCountry(page, 'Japan');
   await capture(page, 'emergency--japan');
   await capture(page, 'emergency--embassies', () =>
-    page.getByText('Sources and licences').scrollIntoViewIfNeeded(),
+    page.getByText('Data credits').scrollIntoViewIfNeeded(),
   );
   await changeCountry(page, 'Libya');
   await capture(page, 'emergency--no-data');
@@ -43,7 +43,7 @@ export async function captureEmergencyTab({ seedDemo, openPage, capture }) {
 export async function captureEmergencyWithoutLocation({ admin, openPage, capture }) {
   const page = await openPage({ user: await seedUser(admin) });
   await pressButton(page, 'Emergency');
-  await waitForText(page, 'Choose the country');
+  await waitForText(page, 'Choose your country');
   await capture(page, 'emergency--picker');
   await chooseCountry(page, 'Australia');
   await waitForText(page, 'Add your nationality');
@@ -62,7 +62,11 @@ export async function captureEmergencyWithoutLocation({ admin, openPage, capture
   await pressButton(page, 'Change nationality');
   await chooseCountry(page, 'France');
   await changeCountry(page, 'Namibia');
-  await capture(page, 'emergency--long-content');
+  await capture(page, 'emergency--partial');
+  await changeCountry(page, 'Papua New Guinea');
+  await capture(page, 'emergency--long-content', () =>
+    page.getByText('Data credits').scrollIntoViewIfNeeded(),
+  );
 }
 
 export async function captureEmergencyLocating({ admin, openPage, capture }) {

@@ -4,11 +4,18 @@ import { useFeedback } from '../../hooks/useApp.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useUser } from '../../hooks/useUser.js';
 
+const LOST_TRIP_TEXT = 'You no longer have this trip';
+
+function isTripLost({ viewsById, isListComplete }, tripId) {
+  return isListComplete && !viewsById[tripId];
+}
+
 /** Says that an alert's trip or booking is gone. Null if it exists or may still load. */
-export function describeMissingTarget({ viewsById, isListComplete }, { tripId, bookingId }) {
-  const view = viewsById[tripId];
-  if (!view) return isListComplete ? 'You no longer have this trip' : null;
-  const isDeleted = view.hasLoaded('bookings') && !view.bookings.some(({ id }) => id === bookingId);
+export function describeMissingTarget(tripViews, { tripId, bookingId }) {
+  if (isTripLost(tripViews, tripId)) return LOST_TRIP_TEXT;
+  const view = tripViews.viewsById[tripId];
+  const isDeleted =
+    view?.hasLoaded('bookings') && !view.bookings.some(({ id }) => id === bookingId);
   return isDeleted ? 'This booking was deleted' : null;
 }
 
@@ -22,8 +29,8 @@ export function useOpenAlert() {
   return useLatestCallback(({ tripId, bookingId, alertId }) => {
     if (alertId) markAlertRead(alertId);
     if (!tripId || !bookingId) return;
-    const missingText = describeMissingTarget(tripViews.getState(), { tripId, bookingId });
-    if (missingText) showSnackbar(missingText);
+    // A booking may be missing only from the cache, so its own screen says whether it is gone.
+    if (isTripLost(tripViews.getState(), tripId)) showSnackbar(LOST_TRIP_TEXT);
     else navigation.navigate('Booking', { tripId, bookingId });
   });
 }

@@ -37,6 +37,7 @@ export function EmbassyCard({ embassy, description, today }) {
   const whereabouts = description || address || locality;
   const fullName = locality ? `${name}, ${locality}` : name;
   const hasAfterHoursLine = Boolean(afterHoursPhone) && afterHoursPhone !== phone;
+  const dialPhone = (number) => dialNumber(number.replaceAll(' ', ''));
 
   return (
     <Card>
@@ -63,7 +64,7 @@ export function EmbassyCard({ embassy, description, today }) {
               icon="call"
               title="Call"
               label={`Call ${fullName}`}
-              onPress={() => dialNumber(phone)}
+              onPress={() => dialPhone(phone)}
             />
           )}
           {Boolean(mapQuery) && (
@@ -79,7 +80,7 @@ export function EmbassyCard({ embassy, description, today }) {
               icon="moon"
               title="Call after hours"
               label={`Call ${fullName} after hours`}
-              onPress={() => dialNumber(afterHoursPhone)}
+              onPress={() => dialPhone(afterHoursPhone)}
             />
           )}
         </Row>

@@ -17,6 +17,12 @@ function describeStanding(entry, today) {
     : { icon: 'help-circle', color: colors.secondaryText, text: `Not verified, listed on ${date}` };
 }
 
+function describeSources({ sources }) {
+  return sources.length > 2
+    ? `${sources[0]} and ${sources.length - 1} other sources`
+    : sources.join(' and ');
+}
+
 /** The date and sources of an entry, and whether it can be called verified. */
 export function SourceNote({ entry, today, style }) {
   const { icon, color, text } = describeStanding(entry, today);
@@ -24,7 +30,7 @@ export function SourceNote({ entry, today, style }) {
     <Row gap={6} style={[styles.note, style]}>
       <Icon name={icon} size={15} color={color} style={styles.icon} />
       <Text variant="caption">
-        {text} · {entry.sources.join(', ')}
+        {text} · {describeSources(entry)}
       </Text>
     </Row>
   );
