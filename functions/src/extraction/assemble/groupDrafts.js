@@ -80,7 +80,9 @@ function compareTrait({ field, isSame, getValue }, first, second) {
   const values = [first, second].map(getValue);
   if (!values.every(Boolean)) return 0;
   if (isSame(...values)) return 1;
-  return isDoubtful(first, field) || isDoubtful(second, field) ? 0 : -1;
+  const sources = [first.source, second.source];
+  const isMisread = sources.includes('ocr') && sources.includes('barcode');
+  return isMisread || isDoubtful(first, field) || isDoubtful(second, field) ? 0 : -1;
 }
 
 function scoreMatch(first, second) {

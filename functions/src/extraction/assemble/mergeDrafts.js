@@ -24,10 +24,14 @@ function chooseValue(drafts, field, getValue) {
   return { value, isDoubtful: certain.length === 0 || hasConflict };
 }
 
+function listWords(name) {
+  return normalizeWords(name).split(' ');
+}
+
 /** Barcodes shorten names and drop accents and middle names, so one name may abridge the other. */
 function isSameTraveler(firstName, secondName) {
   const [shorter, longer] = [firstName, secondName]
-    .map((name) => normalizeWords(name).split(' '))
+    .map(listWords)
     .sort((first, second) => first.join('').length - second.join('').length);
   const isAbridged = (word) =>
     longer.some(
@@ -35,6 +39,21 @@ function isSameTraveler(firstName, secondName) {
         other === word || (word.length >= MIN_TRUNCATED_NAME_LENGTH && other.startsWith(word)),
     );
   return shorter.every(isAbridged) || longer.join('') === shorter.join('');
+}
+
+/** Also allows for transliteration, as in "Joerg" for "Jörg", where only one name is that close. */
+function findPrintedName(encodedName, printedNames) {
+  const getInitials = (name) =>
+    listWords(name)
+      .map((word) => word[0])
+      .join('');
+  const similarNames = printedNames.filter(
+    (name) =>
+      getInitials(name) === getInitials(encodedName) &&
+      listWords(name).some((word) => listWords(encodedName).includes(word)),
+  );
+  const sameName = printedNames.find((name) => isSameTraveler(encodedName, name));
+  return sameName ?? (similarNames.length === 1 ? similarNames[0] : undefined);
 }
 
 function listUnique(values, isSame) {
@@ -71,8 +90,11 @@ function mergeTravelers(drafts) {
     getTravelers,
     isSameTraveler,
   );
-  if (printed.length >= encoded.length) return printed;
-  return encoded.map((name) => printed.find((other) => isSameTraveler(name, other)) ?? name);
+  const isOcrOnly = drafts.every(
+    ({ source, isSupplement }) => isSupplement || ['barcode', 'ocr'].includes(source),
+  );
+  if (encoded.length === 0 || (printed.length >= encoded.length && !isOcrOnly)) return printed;
+  return encoded.map((name) => findPrintedName(name, printed) ?? name);
 }
 
 function mergeBarcodes(drafts, travelers) {
@@ -80,7 +102,7 @@ function mergeBarcodes(drafts, travelers) {
   const findTraveler = ({ traveler }) =>
     travelers.length === 1
       ? travelers[0]
-      : (travelers.find((name) => traveler && isSameTraveler(name, traveler)) ?? traveler);
+      : ((traveler && findPrintedName(traveler, travelers)) ?? traveler);
   return listUnique(barcodes, (first, second) => first.payload === second.payload).map(
     (barcode) => ({
       ...barcode,

@@ -26,7 +26,7 @@ const TIME_ZONE_FINDERS = {
     findStationTimeZone(details.toStation),
   ],
   car: ({ details, locationHints }) => [
-    findFirstTimeZone([details.pickupPlace, ...locationHints]),
+    findFirstTimeZone([...locationHints, details.pickupPlace]),
     findFirstTimeZone([details.dropoffPlace]),
   ],
 };

@@ -11,6 +11,7 @@ const FORMATS_BY_SYMBOLOGY = {
   Code128: 'code128',
 };
 const MAX_BARCODE_COUNT = 12;
+const MIN_BARCODE_SIZE = 15;
 // Sizes in pixels that a generated barcode image is enlarged towards.
 const TARGET_WIDTH = 500;
 const TARGET_HEIGHT = 150;
@@ -36,7 +37,8 @@ export async function scanBarcodes(image) {
 }
 
 /** Scans a generated image, which often has one pixel per module and no quiet zone. */
-export function scanEmbeddedImage(image) {
+export async function scanEmbeddedImage(image) {
+  if (Math.max(image.width, image.height) < MIN_BARCODE_SIZE) return [];
   const scaleX = Math.ceil(TARGET_WIDTH / Math.max(image.width, image.height));
   const scaleY = Math.max(scaleX, Math.ceil(TARGET_HEIGHT / image.height));
   return scanBarcodes(enlargeImage(image, { scaleX, scaleY, margin: QUIET_ZONE }));

@@ -1,5 +1,6 @@
 import { getTextContrast } from './glyphs.js';
 import { recognizeLine, recognizeLineCarefully } from './ocr.js';
+import { fitLeveler } from './perspective.js';
 import { mergeBounds } from './raster.js';
 import { findSegments, renderSegment } from './segments.js';
 
@@ -16,8 +17,12 @@ const MAX_SHORT_TEXT_ASPECT_RATIO = 1.7;
 const FAINT_CONTRAST_SHARE = 0.4;
 // In pixels of the preview.
 const TEXT_AREA_MARGIN = 60;
-// Example: "Gate" or "07:45".
+// Example: "LIS" or "07:45".
 const WORD_LIKE = /[\p{L}\p{N}:]{3}/u;
+// Example: "Gate".
+const LONG_WORD = /[\p{L}\p{N}]{4}/u;
+// Example: "BCN" or "23C", which are text wherever they stand.
+const CODE_LIKE = /[A-Z\d]{3}|\d:\d/;
 // Example: "| " or " —", read from a border or a rule beside the text.
 const EDGE_NOISE = /^[|_—‘'"„\s]+|[|_—‘'"\s]+$/g;
 
@@ -61,7 +66,7 @@ async function recognizeSegments(segments, render) {
     const line = await recognizeLineCarefully(render(segment), { isShort });
     const text = line.text.replace(EDGE_NOISE, '');
     const minConfidence = WORD_LIKE.test(text) ? MIN_CONFIDENCE : MIN_SHORT_TEXT_CONFIDENCE;
-    if (line.confidence >= minConfidence) lines.push({ ...line, text, bounds: segment.bounds });
+    if (line.confidence >= minConfidence) lines.push({ ...line, ...segment, text });
   }
   return lines;
 }
@@ -70,14 +75,22 @@ async function recognizeSegments(segments, render) {
 function createTextAreaTest(lines) {
   const area = mergeBounds(
     lines
-      .filter((line) => line.confidence >= CERTAIN_CONFIDENCE && WORD_LIKE.test(line.text))
+      .filter((line) => line.confidence >= MIN_SHORT_TEXT_CONFIDENCE && LONG_WORD.test(line.text))
       .map((line) => line.bounds),
   );
-  return ({ bounds }) =>
-    bounds.right >= area.left - TEXT_AREA_MARGIN &&
-    bounds.left <= area.right + TEXT_AREA_MARGIN &&
-    bounds.bottom >= area.top - TEXT_AREA_MARGIN &&
-    bounds.top <= area.bottom + TEXT_AREA_MARGIN;
+  return ({ bounds, text = '' }) =>
+    CODE_LIKE.test(text) ||
+    (bounds.right >= area.left - TEXT_AREA_MARGIN &&
+      bounds.left <= area.right + TEXT_AREA_MARGIN &&
+      bounds.bottom >= area.top - TEXT_AREA_MARGIN &&
+      bounds.top <= area.bottom + TEXT_AREA_MARGIN);
+}
+
+function toTextBox({ text, words, bounds, cropBounds }, getLevelY) {
+  const height = cropBounds.bottom - cropBounds.top;
+  const center = { x: (bounds.left + bounds.right) / 2, y: (bounds.top + bounds.bottom) / 2 };
+  const width = bounds.right - bounds.left;
+  return { text, words, left: bounds.left, top: getLevelY(center) - height / 2, width, height };
 }
 
 /**
@@ -91,13 +104,9 @@ export async function recognizeText({ image, preview, glyphs, angle }) {
     partitionByContrast(findSegments(glyphs, preview.width, direction), textContrast);
   const { strong, faint } = await findUprightSegments(findInDirection, angle, render);
   const strongLines = await recognizeSegments(strong, render);
-  const faintLines = await recognizeSegments(faint.filter(createTextAreaTest(strongLines)), render);
-  return [...strongLines, ...faintLines].map(({ text, words, bounds }) => ({
-    text,
-    words,
-    left: bounds.left,
-    top: bounds.top,
-    width: bounds.right - bounds.left,
-    height: bounds.bottom - bounds.top,
-  }));
+  const isInTextArea = createTextAreaTest(strongLines);
+  const faintLines = await recognizeSegments(faint.filter(isInTextArea), render);
+  const lines = [...strongLines.filter(isInTextArea), ...faintLines];
+  const getLevelY = fitLeveler(lines.flatMap((line) => line.baselinePoints));
+  return lines.map((line) => toTextBox(line, getLevelY));
 }

@@ -120,6 +120,10 @@ export function findSegments(glyphs, imageWidth, angle) {
         letterCount: run.letters.length,
         contrast: run.letters.reduce((sum, box) => sum + box.contrast, 0) / run.letters.length,
         bounds: mergeBounds(run.boxes),
+        baselinePoints: run.letters.map((box) => ({
+          x: (box.left + box.right) / 2,
+          y: box.bottom,
+        })),
         cropAngle,
         cropBounds: projectGlyphs(run.boxes, imageWidth, cropAngle),
       };

@@ -1,3 +1,4 @@
+import { findBest } from '../text/page/spans.js';
 import { getTextContrast } from './glyphs.js';
 import { createProjection } from './raster.js';
 
@@ -11,6 +12,8 @@ const VOTE_WINDOW_DEGREES = 10;
 const REFINEMENT_RANGE_DEGREES = 8;
 const REFINEMENT_STEP_DEGREES = 0.1;
 const PROFILE_BIN_SIZE = 3;
+// Enough for the diagonal of a preview.
+const PROFILE_BIN_COUNT = 1200;
 
 /** Pairs each glyph with its nearest neighbor of similar size. `glyphs` is sorted by x. */
 function findNeighbor(glyphs, index) {
@@ -30,11 +33,6 @@ function findNeighbor(glyphs, index) {
   return nearest.neighbor;
 }
 
-function findBest(candidates, getScore) {
-  const scores = candidates.map(getScore);
-  return candidates[scores.indexOf(Math.max(...scores))];
-}
-
 /** A letter's nearest neighbor is usually the next letter of its word. */
 function voteForDegrees(pairs) {
   const directions = pairs.map(
@@ -49,17 +47,17 @@ function voteForDegrees(pairs) {
   );
 }
 
-/** Highest when the glyph centers fall into few rows. */
-function getProfileSharpness(glyphs, angle) {
-  const project = createProjection(angle);
-  const weightsByBin = new Map();
-  for (const { x, y } of glyphs) {
-    const position = project(x, y).y / PROFILE_BIN_SIZE;
-    const bin = Math.floor(position);
-    weightsByBin.set(bin, (weightsByBin.get(bin) ?? 0) + 1 - (position - bin));
-    weightsByBin.set(bin + 1, (weightsByBin.get(bin + 1) ?? 0) + (position - bin));
+/** Highest when the y coordinates in `positions` fall into few rows. */
+export function getProfileSharpness(positions) {
+  const minPosition = positions.reduce((min, position) => Math.min(min, position), Infinity);
+  const weights = new Float32Array(PROFILE_BIN_COUNT);
+  for (const position of positions) {
+    const offset = (position - minPosition) / PROFILE_BIN_SIZE;
+    const bin = Math.floor(offset);
+    weights[bin] += 1 - (offset - bin);
+    weights[bin + 1] += offset - bin;
   }
-  return [...weightsByBin.values()].reduce((sum, weight) => sum + weight ** 2, 0);
+  return weights.reduce((sum, weight) => sum + weight ** 2, 0);
 }
 
 /** The direction of the text lines in radians. The text may be upside down in that direction. */
@@ -78,6 +76,8 @@ export function estimateTextAngle(allGlyphs) {
     { length: (2 * REFINEMENT_RANGE_DEGREES) / REFINEMENT_STEP_DEGREES + 1 },
     (_, index) => (firstDegrees + index * REFINEMENT_STEP_DEGREES) * DEGREE,
   );
-  const pairedGlyphs = pairs.map(({ glyph }) => glyph);
-  return findBest(angles, (angle) => getProfileSharpness(pairedGlyphs, angle));
+  return findBest(angles, (angle) => {
+    const project = createProjection(angle);
+    return getProfileSharpness(pairs.map(({ glyph }) => project(glyph.x, glyph.y).y));
+  });
 }

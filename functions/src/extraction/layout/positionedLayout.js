@@ -45,7 +45,7 @@ function groupRows(boxes) {
   return rows.map((row) => row.boxes.sort((first, second) => first.left - second.left));
 }
 
-function joinCells(row, characterWidth) {
+function joinCells(row, getColumn) {
   const cells = [];
   row.forEach((box, index) => {
     const previous = row[index - 1];
@@ -54,8 +54,7 @@ function joinCells(row, characterWidth) {
     const gap = previous
       ? (box.left - previous.left - previous.width) / Math.min(box.height, previous.height)
       : Infinity;
-    if (Math.abs(gap) > CELL_GAP)
-      cells.push({ text: box.text, column: Math.round(box.left / characterWidth) });
+    if (Math.abs(gap) > CELL_GAP) cells.push({ text: box.text, column: getColumn(box) });
     else cells.at(-1).text += gap > WORD_GAP ? ` ${box.text}` : box.text;
   });
   return cells;
@@ -71,5 +70,7 @@ export function layoutPositionedText(textBoxes) {
     .flatMap(splitAtSpaceRuns);
   const characterWidths = boxes.map((box) => box.width / box.text.length).sort((a, b) => a - b);
   const medianCharacterWidth = characterWidths[Math.floor(characterWidths.length / 2)];
-  return groupRows(boxes).map((row) => ({ cells: joinCells(row, medianCharacterWidth) }));
+  const leftEdge = boxes.reduce((min, box) => Math.min(min, box.left), Infinity);
+  const getColumn = (box) => Math.round((box.left - leftEdge) / medianCharacterWidth);
+  return groupRows(boxes).map((row) => ({ cells: joinCells(row, getColumn) }));
 }

@@ -21,7 +21,7 @@ const MIN_CITY_NAME_LENGTH = 4;
 const ADDRESS_SEPARATOR = /[,;()\n]| - /;
 // Example: "1200" or "ec1a".
 const WORD_WITH_DIGIT = /\d/;
-// A state or province before its postcode. Example: "OR 97201".
+// A state before its postcode. Example: "OR 97201".
 const US_STATE_AND_ZIP = /\b[A-Z]{2},? \d{5}(?:-\d{4})?\b(?! \p{Lu}\p{Ll})/u;
 
 let gazetteer;
@@ -50,19 +50,26 @@ function buildGazetteer() {
   return { airportsByCity, airportsByCountry, countriesByName };
 }
 
-/** The word sequences that begin or end each part of `address`, last part and longest first. */
+/**
+ * Returns the word sequences that begin or end each part of `address`, last part and longest first.
+ * `isWholePart` is true where only a postcode or number stands beside the sequence.
+ */
 function listNameCandidates(address) {
   return address
     .split(ADDRESS_SEPARATOR)
     .toReversed()
-    .flatMap((part) => {
+    .flatMap((part, partIndex) => {
       const words = normalizeWords(part)
         .split(' ')
         .filter((word) => word && !WORD_WITH_DIGIT.test(word));
       const maxWordCount = Math.min(words.length, MAX_NAME_WORD_COUNT);
-      return Array.from({ length: maxWordCount }, (_, index) => maxWordCount - index).flatMap(
-        (wordCount) => [words.slice(-wordCount).join(' '), words.slice(0, wordCount).join(' ')],
-      );
+      return Array.from({ length: maxWordCount }, (_, index) => maxWordCount - index)
+        .flatMap((wordCount) => [words.slice(-wordCount), words.slice(0, wordCount)])
+        .map((sequence) => ({
+          name: sequence.join(' '),
+          isWholePart: sequence.length === words.length,
+          isLastPart: partIndex === 0,
+        }));
     });
 }
 
@@ -72,20 +79,23 @@ function getSharedTimeZone(airports) {
 }
 
 /** Of several cities with one name, the one with the largest airport is meant. */
-function findCityTimeZone(name, countryIso2) {
+function findCityTimeZone({ name, isWholePart }, countryIso2) {
   if (name.length < MIN_CITY_NAME_LENGTH) return null;
   const isInCountry = (location) => !countryIso2 || location.countryIso2 === countryIso2;
   const airports = (gazetteer.airportsByCity.get(name) ?? []).filter(isInCountry);
   const topRank = Math.max(countryIso2 ? 0 : 2, ...airports.map((airport) => airport.rank));
   const airportTimeZone = getSharedTimeZone(airports.filter(({ rank }) => rank === topRank));
-  const station = findStation(name);
+  // Many villages are named like ordinary words, so one word of a longer name proves nothing.
+  const station = isWholePart || countryIso2 ? findStation(name) : undefined;
   return airportTimeZone ?? (station?.isCity && isInCountry(station) ? station.timeZone : null);
 }
 
 function findCountry(address, candidates) {
   if (US_STATE_AND_ZIP.test(address)) return 'US';
-  const lastPartCandidates = candidates.slice(0, 2 * MAX_NAME_WORD_COUNT);
-  return lastPartCandidates.map((name) => gazetteer.countriesByName.get(name)).find(Boolean);
+  return candidates
+    .filter(({ isWholePart, isLastPart }) => isWholePart || isLastPart)
+    .map(({ name }) => gazetteer.countriesByName.get(name))
+    .find(Boolean);
 }
 
 /** The zone of the country or city that `address` names, or null when it stays ambiguous. */
@@ -96,7 +106,7 @@ export function findAddressTimeZone(address) {
   const countryTimeZone = getSharedTimeZone(gazetteer.airportsByCountry.get(countryIso2) ?? []);
   return (
     countryTimeZone ??
-    candidates.map((name) => findCityTimeZone(name, countryIso2)).find(Boolean) ??
+    candidates.map((candidate) => findCityTimeZone(candidate, countryIso2)).find(Boolean) ??
     null
   );
 }

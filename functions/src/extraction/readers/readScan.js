@@ -17,27 +17,48 @@ const CHECKED_DETAILS = [
   'pickupPlace',
 ];
 
-/** Marks each field that holds a word which the recognizer was unsure of. */
-function markUncertainFields(draft, uncertainWords) {
+/** The fields that hold a word which the recognizer was unsure of. */
+function listUncertainFields(draft, uncertainWords) {
   const valuesByField = {
-    confirmationCode: draft.confirmationCode,
     startTime: draft.start.time,
     endTime: draft.end.time,
     ...Object.fromEntries(CHECKED_DETAILS.map((field) => [field, draft.details[field]])),
   };
-  const isUncertain = (field) =>
-    uncertainWords.some((word) => getComparisonKey(valuesByField[field] ?? '').includes(word));
-  return markDoubtful(draft, ...Object.keys(valuesByField).filter(isUncertain));
+  return Object.keys(valuesByField).filter((field) =>
+    uncertainWords.some((word) => getComparisonKey(valuesByField[field] ?? '').includes(word)),
+  );
+}
+
+/**
+ * OCR confuses "8" with "B" even when it is confident, and nothing checks a code. So a booking that
+ * no barcode backs always has a doubtful field.
+ */
+function listUnverifiedFields({ type, confirmationCode, start }, { departureTime }) {
+  const isUnlabelledTime = type === 'flight' && start.time !== departureTime;
+  return [
+    confirmationCode ? 'confirmationCode' : 'start',
+    ...(isUnlabelledTime ? ['startTime'] : []),
+  ];
 }
 
 /** Reads the text boxes and barcodes that `scanImage` found in a picture. */
 export function readScan({ textBoxes, barcodes, context }) {
-  const reading = readLines(layoutPositionedText(textBoxes), { ...context, isOcr: true });
+  const textReading = readLines(layoutPositionedText(textBoxes), { ...context, isOcr: true });
+  const reading = addBarcodes(textReading, barcodes, context);
   const uncertainWords = textBoxes
     .flatMap((box) => box.words)
     .filter((word) => word.confidence < MIN_CERTAIN_CONFIDENCE)
     .map((word) => getComparisonKey(word.text))
     .filter((word) => word.length >= MIN_WORD_LENGTH);
-  const drafts = reading.drafts.map((draft) => markUncertainFields(draft, uncertainWords));
-  return addBarcodes({ ...reading, drafts }, barcodes, context);
+  const [facts] = reading.facts;
+  const drafts = reading.drafts.map((draft) =>
+    draft.source === 'barcode'
+      ? draft
+      : markDoubtful(
+          draft,
+          ...listUncertainFields(draft, uncertainWords),
+          ...listUnverifiedFields(draft, facts),
+        ),
+  );
+  return { ...reading, drafts };
 }

@@ -1,7 +1,7 @@
 // An event gives times but leaves the rest to free text. Its times are therefore written out as
 // labelled lines below that text, and the whole is passed to the free-text reader.
 import { getDaysBetween } from '../../../domain/time.js';
-import { createDraft, markDoubtful } from '../draft.js';
+import { createDraft, isComplete, markDoubtful } from '../draft.js';
 import { layoutPlainText } from '../layout/plainTextLayout.js';
 import { readTextDrafts } from '../text/index.js';
 import { parseLenientJson } from './markupItems.js';
@@ -22,7 +22,7 @@ function layoutEvent({ summary, description }) {
 }
 
 function readLines(lines, event, context) {
-  const subject = `${event.summary}. ${context.subject}`;
+  const subject = [event.summary, context.subject].filter(Boolean).join(' | ');
   return readTextDrafts(lines, { ...context, subject, referenceDate: event.start.date });
 }
 
@@ -71,20 +71,21 @@ function readJourney(event, context) {
 
 function readPeriod({ type, event, end }, context) {
   const labels = PERIOD_LABELS[type];
-  const lines = [
-    ...layoutEvent(event),
-    ...(event.location ? [createLine(labels.location, event.location)] : []),
-  ];
-  const findDraft = (allLines) =>
-    readLines(allLines, event, context).find((draft) => draft.type === type);
-  const described = findDraft(lines);
+  const locationLines = event.location ? [createLine(labels.location, event.location)] : [];
+  // The summary is also the subject, and "Stay at Casa Azul" gives a better name when read as one.
+  const findDraft = (momentLines) => {
+    const drafts = [layoutPlainText(event.description), layoutEvent(event)]
+      .flatMap((lines) => readLines([...lines, ...locationLines, ...momentLines], event, context))
+      .filter((draft) => draft.type === type);
+    return drafts.find(isComplete) ?? drafts.at(-1);
+  };
+  const described = findDraft([]);
   if (described?.start.date && described.end.date) return [toCalendarDraft(described, event)];
 
-  const momentLines = [
+  const found = findDraft([
     createLine(labels.start, formatMoment(event.start)),
     createLine(labels.end, formatMoment(end)),
-  ];
-  const found = findDraft([...lines, ...momentLines]);
+  ]);
   if (!found) return [];
   const draft = toCalendarDraft(found, event, { start: event.start, end });
   // An all-day event ends the day after its last day, but vendors differ on whether they obey that.

@@ -7,13 +7,10 @@ import { buildFlightNumber, parseSeats } from './serviceValues.js';
 import { findAirportCode, formatTravelerName } from './textValues.js';
 
 const MAX_SEARCH_DEPTH = 12;
-const ADDRESS_PARTS = [
-  'streetAddress',
-  'postalCode',
-  'addressLocality',
-  'addressRegion',
-  'addressCountry',
-];
+const ADDRESS_PARTS = ['streetAddress', 'postalCode', 'addressLocality', 'addressRegion'];
+const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+// Example: "PT".
+const COUNTRY_CODE = /^[A-Z]{2}$/;
 // Example: "http://schema.org/ReservationCancelled".
 const CANCELLED_STATUS = /cancell?ed$/i;
 // Example: "http://schema.org/ReservationPending".
@@ -25,9 +22,10 @@ const TICKET_TOKEN =
 function formatAddress(location) {
   const [address] = listValues(location, 'address');
   if (!isItem(address)) return toText(address);
-  return [...new Set(ADDRESS_PARTS.map((part) => getText(address, part)).filter(Boolean))].join(
-    ', ',
-  );
+  const country = getText(address, 'addressCountry') ?? '';
+  const countryName = COUNTRY_CODE.test(country) ? COUNTRY_NAMES.of(country) : country;
+  const parts = [...ADDRESS_PARTS.map((part) => getText(address, part)), countryName];
+  return [...new Set(parts.filter(Boolean))].join(', ');
 }
 
 function listSeats(reservation) {
