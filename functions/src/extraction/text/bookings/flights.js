@@ -5,7 +5,6 @@ import { listAirportMentions } from '../entities/airportMentions.js';
 import { listBaggageAllowances } from '../entities/baggage.js';
 import { listAircraftSeats } from '../entities/seats.js';
 import { findLegs } from '../legs/findLegs.js';
-import { mergeRepeatedLegs } from '../legs/repeatedLegs.js';
 import { getSpanText, listFragments, listTokens } from '../page/spans.js';
 import { countPageTopic, listNearbyCells } from '../page/topics.js';
 import { listDoubtfulFields } from './doubts.js';
@@ -48,6 +47,7 @@ function createFlightMode(page) {
     type: 'flight',
     mentions,
     mergePlace,
+    isLeg: (leg) => isFlight(page, leg),
     listPlaces(cell) {
       const cellMentions = listAirportMentions(page, cell);
       mentions.push(...cellMentions);
@@ -121,8 +121,7 @@ export function readFlights(page, usedTokens) {
   const hasFlightNumber = listTokens(page.cells, 'number').some((token) => token.flight);
   if (!hasFlightNumber && countPageTopic(page, 'flight') === 0) return [];
   const mode = createFlightMode(page);
-  const found = findLegs(page, mode, usedTokens).filter((leg) => isFlight(page, leg));
-  const legs = mergeRepeatedLegs(found, mode);
+  const legs = findLegs(page, mode, usedTokens);
   if (legs.length === 0) return [];
 
   const seatsByLeg = distributeValues(legs, listAircraftSeats(page));

@@ -52,7 +52,17 @@ function findIndexByDirection(legs, { cell, start }) {
   return direction ? ['outbound', 'return'].indexOf(direction) : undefined;
 }
 
-function findIndexByPosition(legs, { cell }) {
+/** Reads a value under one of several legs that stand side by side. */
+function findIndexByColumn(legs, { cell }) {
+  const isSideBySide = legs.length > 1 && legs.at(-1).range.firstLine < legs[0].range.lastLine - 1;
+  if (!isSideBySide || cell.line.cells.length < legs.length) return undefined;
+  return Math.floor((cell.line.cells.indexOf(cell) * legs.length) / cell.line.cells.length);
+}
+
+function findIndexByPosition(legs, span) {
+  const { cell } = span;
+  const columnIndex = findIndexByColumn(legs, span);
+  if (columnIndex !== undefined) return columnIndex;
   const startsAbove = legs.map((leg) =>
     Math.max(
       ...leg.copies.map(({ range }) => (range.firstLine <= cell.line.index ? range.firstLine : -1)),

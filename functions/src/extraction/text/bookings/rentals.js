@@ -9,7 +9,7 @@ import {
   splitAtColon,
 } from '../page/labels.js';
 import { getFoldedText, getSpanText, listWithin, subtractSpans, trimSpan } from '../page/spans.js';
-import { getLineRange, getTopicScore, listNearbyCells } from '../page/topics.js';
+import { countPageTopic, getLineRange, getTopicScore, listNearbyCells } from '../page/topics.js';
 import { RENTAL_COMPANIES } from '../vocabulary/topics.js';
 import { createNameFinder, findSenderBusiness } from './businessNames.js';
 import { listDoubtfulFields } from './doubts.js';
@@ -118,9 +118,23 @@ function readMoment(section, sections) {
   return { date: section.dates[0].value, time: time?.value };
 }
 
+/** A page that is mainly about a car may use general labels, such as "Départ" and "Retour". */
+function listRentalSections(page, usedTokens) {
+  const sections = listSections(page, ['pickup'], ['dropoff', 'return'], usedTokens);
+  const rivalCounts = ['flight', 'train', 'hotel'].map((topic) => countPageTopic(page, topic));
+  const isAboutCar = countPageTopic(page, 'car') > Math.max(1, ...rivalCounts);
+  if (!isAboutCar || pairSections(sections, isValidRental).length > 0) return sections;
+  return listSections(
+    page,
+    ['pickup', 'departure', 'from'],
+    ['dropoff', 'return', 'arrival', 'to'],
+    usedTokens,
+  );
+}
+
 /** Returns the car rentals of `page` as `{ type, range, tokens, ...draft fields }`. */
 export function readRentals(page, usedTokens) {
-  const sections = listSections(page, ['pickup'], ['dropoff', 'return'], usedTokens);
+  const sections = listRentalSections(page, usedTokens);
   const [labelledCompany] = listFieldValues(page.cells, (kinds) => kinds.includes('company'));
   return pairSections(sections, isValidRental).flatMap(({ start, end }) => {
     const range = getLineRange([start.marker, end.marker, end.dates[0]]);

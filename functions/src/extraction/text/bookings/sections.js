@@ -1,21 +1,32 @@
 // Stays and rentals have a start and an end, each under its own label. A section is the text that
 // such a label governs.
 import { listBookingTokens } from '../entities/annotatePage.js';
-import { findAlignedCell, findKind, isLabelCell } from '../page/labels.js';
+import { findAlignedCell, findKind, isLabelCell, isPreposition } from '../page/labels.js';
 import { listSpanWords, listWithin } from '../page/spans.js';
 
 const MAX_SECTION_LINE_COUNT = 7;
 const MAX_HEADING_WORD_COUNT = 5;
 const MAX_SENTENCE_DISTANCE = 60;
 const COLUMN_TOLERANCE = 3;
-// Shorter labels, such as the German "ab" and "an", are prepositions too.
 const MIN_LABEL_LENGTH = 3;
+
+/** "From" and the German "ab" are labels only where they stand alone. */
+function isWeakLabel(label) {
+  return label.key.length < MIN_LABEL_LENGTH || isPreposition(label);
+}
+
+function isOnlyLabel(cell, key) {
+  return cell.folded === key || cell.folded.startsWith(`${key}:`);
+}
 
 /** Returns each occurrence of a label of `kinds` that heads a value, as a span. */
 function listMarkers(cells, kinds) {
   return cells.flatMap((cell) =>
     cell.labels
-      .filter(({ key, values }) => findKind(values, kinds) && key.length >= MIN_LABEL_LENGTH)
+      .filter(
+        ({ key, values }) =>
+          findKind(values, kinds) && (!isWeakLabel({ key, values }) || isOnlyLabel(cell, key)),
+      )
       .map((label) => ({
         cell,
         start: label.start,

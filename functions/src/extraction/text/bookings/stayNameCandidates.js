@@ -1,7 +1,12 @@
 import { findStation } from '../../places/stations.js';
 import { isAddressCell } from '../entities/addresses.js';
 import { matchAirportNames } from '../entities/airportIndex.js';
-import { isProperName, listSentenceWords, startsInLowerCase } from '../entities/properNames.js';
+import {
+  isProperName,
+  listCapitalizedRuns,
+  listSentenceWords,
+  startsInLowerCase,
+} from '../entities/properNames.js';
 import { isLabelCell, listFieldValues, splitAtColon } from '../page/labels.js';
 import { createListMatcher } from '../page/phrases.js';
 import {
@@ -31,7 +36,7 @@ const SENTENCE_TAIL =
 // Example: "Das " in "Das Hotel Musterhof".
 const LEADING_ARTICLE = /^(?:das |die |der |l'|el |o |il |het )(?=hotel|pension|gast)/;
 // Example: "2 nights", "€ 120" or "file_name".
-const NON_NAME = /^\d{1,2} ?x? [a-z]|[€$£_]|\d[.,]\d\d|\d{5}/;
+const NON_NAME = /^\d{1,2} ?x? [a-z]|[€$£_]|\d[.,]\d|\d{5}/;
 
 const matchLodgingWords = createListMatcher(LODGING_WORDS);
 const matchPrefixes = createListMatcher(STAY_NAME_PREFIXES);
@@ -64,6 +69,12 @@ function listPhrases(cell) {
 
 function listNamePhrases(cell) {
   return listPhrases(cell).map(cutFromSentence).map(stripHotelLabel);
+}
+
+/** Finds "The Marigny Inn" in "Congrats, you got The Marigny Inn". */
+function listInnerNames(page, cell) {
+  const isSentence = page.hasMixedCase && listSentenceWords(getCellSpan(cell)).length > 0;
+  return isSentence ? listCapitalizedRuns(getCellSpan(cell)).filter(({ start }) => start > 0) : [];
 }
 
 function cutValue(span) {
@@ -136,7 +147,7 @@ export function listNameCandidates(page) {
     top: page.cells.slice(0, TOP_CELL_COUNT).filter(isPlainCell).map(getCellSpan),
     phrase: cells
       .filter((cell) => matchLodgingWords(cell.words).length > 0 && isFreeText(cell))
-      .flatMap(listNamePhrases)
+      .flatMap((cell) => [...listNamePhrases(cell), ...listInnerNames(page, cell)])
       .filter((span) => listLodgingWords(span).length > 0),
   };
   return Object.entries(spansByHint).flatMap(([hint, spans]) =>

@@ -104,13 +104,31 @@ function listHeadedPeriods(dates, endSections) {
   });
 }
 
+/** Two labels in a header row may head one stay in each row. */
+function listLabelledPeriods(sections) {
+  const { start, end } = sections;
+  const first = { ...createPeriod(start.dates[0], end.dates[0], MIN_CERTAIN_SCORE), sections };
+  const { line } = start.marker.cell;
+  const isFullRow = ({ cell }) =>
+    line.isHeader && line.cells.length > 2 && cell.line.cells.length === line.cells.length;
+  const further = start.dates
+    .slice(1)
+    .filter(isFullRow)
+    .flatMap((checkIn) => {
+      const checkOut = end.dates.find(({ cell }) => cell.line === checkIn.cell.line);
+      const isStay =
+        checkOut &&
+        checkIn.value >= first.checkOut.value &&
+        isValidStay(checkIn.value, checkOut.value);
+      return isStay ? { ...createPeriod(checkIn, checkOut, MIN_CERTAIN_SCORE), sections } : [];
+    });
+  return [first, ...further];
+}
+
 /** Returns `{ checkIn, checkOut, range, isCertain, sections }` for each stay that `page` may hold. */
 export function listStayPeriods(page, usedTokens) {
   const sections = listSections(page, START_KINDS, END_KINDS, usedTokens);
-  const labelled = pairSections(sections, isValidStay).map(({ start, end }) => ({
-    ...createPeriod(start.dates[0], end.dates[0], MIN_CERTAIN_SCORE),
-    sections: { start, end },
-  }));
+  const labelled = pairSections(sections, isValidStay).flatMap(listLabelledPeriods);
   if (labelled.length > 0) return labelled;
 
   const nightCounts = listNightCounts(page);

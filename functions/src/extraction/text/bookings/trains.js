@@ -1,7 +1,6 @@
 import { listTrainSeats } from '../entities/seats.js';
 import { listStationMentions } from '../entities/stationMentions.js';
 import { findLegs } from '../legs/findLegs.js';
-import { mergeRepeatedLegs } from '../legs/repeatedLegs.js';
 import { listFieldValues } from '../page/labels.js';
 import { getSpanText, listTokens } from '../page/spans.js';
 import { countPageTopic, listNearbyCells } from '../page/topics.js';
@@ -43,9 +42,9 @@ export function readTrains(page, usedTokens) {
   );
   if (!hasTrainNumber && countPageTopic(page, 'train') === 0) return [];
   const listPlaces = (cell) => listStationMentions(page, cell);
-  const mode = { type: 'train', listPlaces, mergePlace, scorePlausibility };
-  const found = findLegs(page, mode, usedTokens).filter((leg) => isTrain(page, leg));
-  const legs = mergeRepeatedLegs(found, mode);
+  const isLeg = (leg) => isTrain(page, leg);
+  const mode = { type: 'train', listPlaces, mergePlace, scorePlausibility, isLeg };
+  const legs = findLegs(page, mode, usedTokens);
   if (legs.length === 0) return [];
 
   const { coaches, seats } = listTrainSeats(page);

@@ -7,7 +7,7 @@ import { MONTHS_BY_NAME, WEEKDAY_NAMES } from '../vocabulary/calendar.js';
 // Example: "sept" or "marzo".
 const MONTH = `(?<monthName>${[...MONTHS_BY_NAME.keys()].join('|')})(?![a-z])\\.?`;
 // Example: "3", "03.", "3rd" or "1er".
-const DAY = /(?<![\d:])(?<day>[0-3]?\d)(?:st|nd|rd|th|er|o|°|\.)?/;
+const DAY = /(?<![\d:]|\b\d\d?\/)(?<day>[0-3]?\d)(?:st|nd|rd|th|er|o|°|\.)?/;
 // Example: ", 2027" or " de 2027", but not the hour of " 20:27".
 const FULL_YEAR = /(?:,? ?| del? |[-/])(?<year>20\d\d)(?![\d:])/;
 // Example: "17" in "06may17", but not the hour of "7 jun 12:10" or "7 jun 11 am".

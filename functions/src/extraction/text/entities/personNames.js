@@ -26,6 +26,8 @@ const JOINED_TITLE = /(?<=\/.{3,40})(?:mrs?|mstr|miss)$/i;
 const WORD_SEPARATOR = /[ .,]+/;
 // Example: the " / " that remains of "Mr/Mrs ".
 const LEADING_SEPARATORS = /^[ /.,]+/;
+// Example: "7".
+const DIGIT = /\d/;
 // Example: "d" and "j" in "doe-jones".
 const WORD_INITIAL = /(?<!\p{L})\p{L}/gu;
 
@@ -94,6 +96,7 @@ export function readPersonNames(page, span) {
   return splitSpan(span, NAME_SEPARATOR).flatMap((part) => {
     const names = splitSpan(part, COMMA).map((item) => readPersonName(page, item));
     const wholeName = readPersonName(page, part);
+    if (names[0] && DIGIT.test(getSpanText(part))) return names[0];
     const isList = names[0] && (names[1] || !wholeName);
     return (isList ? names : [wholeName]).filter(Boolean);
   });

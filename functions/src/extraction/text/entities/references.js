@@ -44,12 +44,12 @@ function isLetterCode(page, span) {
 
 function isCode(page, span) {
   const text = getSpanText(span);
+  const isLongEnough =
+    text.length >= MIN_CODE_LENGTH || listAdjacentKinds(span).includes('reference');
   const isMoment = span.cell.tokens.some(
     (token) => token.kind !== 'number' && isOverlapping(token, span),
   );
-  return (
-    text.length >= MIN_CODE_LENGTH && !isMoment && (DIGIT.test(text) || isLetterCode(page, span))
-  );
+  return isLongEnough && !isMoment && (DIGIT.test(text) || isLetterCode(page, span));
 }
 
 function hasReferenceLabel(cell, kinds = ['reference']) {

@@ -1,5 +1,6 @@
 import { findLabelKind, listAdjacentKinds } from '../page/labels.js';
-import { getSpanText, isOverlapping, matchSpans } from '../page/spans.js';
+import { getCellSpan, getSpanText, isOverlapping, matchSpans } from '../page/spans.js';
+import { readPersonName } from './personNames.js';
 
 // Example: "23C", "048-L" or "7 A".
 const AIRCRAFT_SEAT =
@@ -15,6 +16,8 @@ const LIST_SEPARATOR = /^(?: ?\([^()]{1,20}\))?(?:[ ,/&+;-]{1,3}| (?:and|und|et|
 const COUNTED_WORD = /^ [a-z]{4}/;
 // Example: "00" in "005".
 const LEADING_ZEROS = /^0+(?=\d)/;
+// Example: "carr. 6", which makes the seat after it one on a train.
+const COACH_FIELD = /\b(?:coach|wagen|wg|voiture|coche|carr\w*)[.:]? \d/;
 const RIVAL_KINDS = ['other', 'baggage', 'reference', 'address'];
 
 function isFree(span) {
@@ -27,15 +30,17 @@ function hasLabelNearby(cell, kind) {
   );
 }
 
-/** An unlabelled seat counts below a seat, or in a table whose heading mentions seats. */
-function isAircraftSeat(span, acceptedSeats) {
+/** An unlabelled seat counts below a seat, beside a name, or under a heading about seats. */
+function isAircraftSeat(page, span, acceptedSeats) {
   const kind = findLabelKind({ ...span, kind: 'seat' }, ['seat', ...RIVAL_KINDS]);
-  if (kind) return kind === 'seat';
+  if (kind) return kind === 'seat' && !COACH_FIELD.test(span.cell.folded);
   const { line } = span.cell;
   const continuesList = [line, line.previous].includes(acceptedSeats.at(-1)?.cell.line);
   const isLastWord = span.end === span.cell.text.length;
   const isOwnCell = isLastWord && span.start === 0 && line.cells.length > 1;
-  return (isLastWord && continuesList) || (isOwnCell && hasLabelNearby(span.cell, 'seat'));
+  const isListed = () =>
+    hasLabelNearby(span.cell, 'seat') || readPersonName(page, getCellSpan(line.cells[0]));
+  return (isLastWord && continuesList) || (isOwnCell && Boolean(isListed()));
 }
 
 /** Returns the spans of the flight seats in `page`, each with its `value`. */
@@ -44,7 +49,7 @@ export function listAircraftSeats(page) {
   for (const cell of page.cells.filter(({ isSuperseded }) => !isSuperseded)) {
     for (const span of matchSpans(cell, AIRCRAFT_SEAT).filter(isFree)) {
       const value = `${Number(span.groups.row)}${span.groups.letter.toUpperCase()}`;
-      if (isAircraftSeat(span, seats)) seats.push({ ...span, value });
+      if (isAircraftSeat(page, span, seats)) seats.push({ ...span, value });
     }
   }
   return seats;

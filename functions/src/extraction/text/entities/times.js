@@ -1,4 +1,4 @@
-import { findLabelKind } from '../page/labels.js';
+import { findKind, findLabelKind } from '../page/labels.js';
 import { claimToken, listTokens, matchSpans } from '../page/spans.js';
 
 // Example: "1h 30m", "2 hrs 01 mins", "3 Std. 5 Min." or "45 min".
@@ -73,7 +73,8 @@ export function claimTimes(cells) {
 export function claimBareTimes(cells) {
   const hasPlainTimes = listTokens(cells, 'time').length >= 2;
   const isInItineraryRow = ({ cell }) =>
-    cell.line.cells.some(({ tokens }) => tokens.some(({ kind }) => kind !== 'time'));
+    cell.line.cells.some(({ tokens }) => tokens.some(({ kind }) => kind !== 'time')) ||
+    findKind(cell.line.cells[0].labels[0]?.values ?? [], ['departure', 'arrival']);
   const match = (pattern) => cells.flatMap((cell) => matchSpans(cell, pattern));
   const isWholeCell = ({ cell, start, end }) => end - start === cell.text.length;
   const dottedTimes = match(DOTTED_TIME).filter((span) =>

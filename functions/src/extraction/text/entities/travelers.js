@@ -144,7 +144,12 @@ function hasSeatBeside(cell) {
   const neighbour = cell.right ?? cell.line.next?.cells[0];
   const kinds = neighbour?.labels[0]?.start === 0 ? neighbour.labels[0].values : [];
   const isSeat = kinds.includes('seat') || kinds.includes('coach');
-  return isSeat && NUMBERED_FIELD.test(neighbour.folded) && !isAboutOtherField(cell);
+  return (
+    isSeat &&
+    NUMBERED_FIELD.test(`${neighbour.folded} ${neighbour.line.next?.cells[0].folded}`) &&
+    !neighbour.line.isHeader &&
+    !isAboutOtherField(cell)
+  );
 }
 
 /** A name needs no label when it has a title, a passenger type or a seat. */

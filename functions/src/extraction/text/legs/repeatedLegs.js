@@ -1,7 +1,7 @@
 // Mails repeat their itinerary: as a summary of a whole direction, in a headline, or once for each
 // traveler.
 
-function isSamePlace(mode, first, second) {
+export function isSamePlace(mode, first, second) {
   return Boolean(first && second && mode.mergePlace(first, second));
 }
 
@@ -33,8 +33,29 @@ function isSummary(mode, leg, legs) {
   return Boolean(first && last);
 }
 
+/** Beside whole legs, a lone time or a sentence is a leg only if it has a number of its own. */
+function isRemark(leg, legs) {
+  const isWhole = (other) =>
+    other.arrival && other.origin && other.destination && !other.departure.cell.isProse;
+  const wholeLegs = legs.filter(isWhole);
+  const hasOwnNumber =
+    leg.number && wholeLegs.every(({ number }) => number?.value !== leg.number.value);
+  return wholeLegs.length > 0 && !isWhole(leg) && !hasOwnNumber;
+}
+
+/** Nobody travels one route twice on a day, so one of the two times is probably an old one. */
+function hasRival(mode, leg, legs) {
+  return legs.some(
+    (other) =>
+      other !== leg &&
+      other.start.date === leg.start.date &&
+      isSamePlace(mode, leg.origin, other.origin) &&
+      isSamePlace(mode, leg.destination, other.destination),
+  );
+}
+
 /** Keeps the best reading of each departure. Its `copies` are itself and its repetitions. */
-export function mergeRepeatedLegs(legs, mode) {
+export function removeRepeatedLegs(legs, mode) {
   const kept = [];
   const ranked = legs
     .filter((leg) => !isSummary(mode, leg, legs))
@@ -44,10 +65,11 @@ export function mergeRepeatedLegs(legs, mode) {
     if (original) {
       original.copies.push(leg);
       original.number ??= leg.number;
-    } else {
+    } else if (!isRemark(leg, legs)) {
       leg.copies = [leg];
       kept.push(leg);
     }
   }
+  for (const leg of kept) leg.isDateDoubtful ||= hasRival(mode, leg, kept);
   return legs.filter((leg) => kept.includes(leg));
 }

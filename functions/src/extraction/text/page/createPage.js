@@ -79,7 +79,11 @@ export function createCell(rawText, position = {}) {
 
 function isHeaderRow(cells) {
   const labelCount = cells.filter((cell) => cell.labelKinds.length > 0).length;
-  return labelCount >= 2 && labelCount > cells.length / 2;
+  const hasTimeColumns = cells.some(
+    (cell, index) =>
+      cell.labelKinds.includes('departure') && cells[index + 1]?.labelKinds.includes('arrival'),
+  );
+  return hasTimeColumns || (labelCount >= 2 && labelCount > cells.length / 2);
 }
 
 function appendLine(page, cells) {

@@ -4,12 +4,12 @@
 // entry of its own when each of its parts has one.
 
 const JOURNEY_LABELS = {
-  departure: `departure, departures, depart, departs, departing, dep, dept, leaves, leave, leaving
+  departure: `departure, departures, depart, departs, departing, dep, dept, lv, leaves, leave, leaving
     take off, takes off, std, etd, origin, abflug, abflugzeit, abflugdatum, abflughafen, abflugort
     abfahrt, abfahrtszeit, abfahrtsbahnhof, startbahnhof, start, ab, décollage, origine, salida
     sale, origen, partida, saída, origem, partenza, parte, vertrek, vertrektijd, vertrekdatum
     vertrekt, vertrekstation, odjezd, odjazd, avgång, afgang`,
-  arrival: `arrival, arrivals, arrive, arrives, arriving, arr, lands, landing, eta, destination
+  arrival: `arrival, arrivals, arrive, arrives, arriving, arr, ar, lands, landing, eta, destination
     ankunft, ankunftszeit, ankunftsdatum, ankunftsort, zielflughafen, zielbahnhof, ziel, an
     landung, arrivée, atterrissage, llegada, llega, destino, chegada, chega, arrivo, arriva
     destinazione, aankomst, aankomsttijd, aankomstdatum, aankomststation, bestemming, příjezd
@@ -54,7 +54,7 @@ const STAY_AND_RENTAL_LABELS = {
     propriedade, struttura, alloggio, albergo, accommodatie`,
   address: `address, anschrift, adresse, lage, dirección, ubicación, morada, endereço, localização
     indirizzo, adres`,
-  pickup: `pick up, pickup, picking up, collection, collect, rental start, abholung, abholen
+  pickup: `pick up, pickup, picking up, collection, collect, renting from, rental start, abholung, abholen
     abholort, abholstation, abholdatum, abholzeit, anmietung, anmietstation, mietbeginn, übernahme
     prise en charge, retrait, recogida, retiro, levantamento, retirada, recolha, ritiro, ophalen
     ophaallocatie, ophaaldatum, ophaaltijd, afhalen`,
@@ -83,14 +83,14 @@ const BOOKING_LABELS = {
     bevestigingscode, referentie, bokningsreferens
     bokningsnummer`,
   booking: `booking, reservation, itinerary, order, trip, buchung, reservierung, auftrag
-    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido, compra, reservación, contrat, contract
+    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido, compra, reservación, contrat
     itinerario, prenotazione, ordine, boeking, reservering, boekingsbevestiging, ordernummer
     bestelnummer, bokning`,
   ticket: `ticket, tickets, e ticket, eticket, voucher, ticketnummer, fahrkarte, billet, billete
     bilhete, biglietto, jízdenka`,
   traveler: `passenger, passengers, pax, traveler, travelers, traveller, travellers, guest, guests
     driver, renter, occupant, reservation holder, booked by, booked for, prepared for, reserved for, who's going, passagier
-    passagiere, fluggast, fluggäste, fahrgast, reisende, reisender, gast, gäste, gastname, fahrer
+    passagiere, fluggast, fluggäste, fahrgast, reisende, reisender, teilnehmer, gast, gäste, gastname, fahrer
     hauptfahrer, mieter, passager, passagers, voyageur, voyageurs, voyageuse, passagère, conductrice, au nom de, client, pasajera, viajera
     quiénes viajan, a nombre de, passageira, em nome de, passeggera, a nome di, op naam van, conducteur, pasajero
     pasajeros, viajero, viajeros, huésped, huéspedes, titular, cliente, conductor, passageiro
@@ -124,8 +124,7 @@ const GENERAL_LABELS = {
     schliesst, annahmeschluss, meldeschluss, dauer, reisedauer, flugdauer, flugzeit, fahrzeit
     reisezeit, fahrtdauer, umsteigezeit, umstiegszeit, buchungsdatum, gebucht am, ausgestellt
     ausstellungsdatum, erstellt, rechnungsdatum, zahlung, stornierung, stornierbar, stornieren
-    öffnungszeiten, geburtsdatum, gültig bis, embarquement, limite, fermeture, ouverture, durée
-    escale, émission, émis, achat, date de réservation, réservé le, paiement, annulation
+    öffnungszeiten, geburtsdatum, gültig bis, embarquement, limite, fermeture, ouverture, durée, convocation, exchangeable, escale, émission, émis, achat, date de réservation, réservé le, paiement, annulation
     naissance, embarque, cierre, cierra, apertura, duración, escala, emisión, emitido, compra
     fecha de reserva, fecha de la reserva, pago, cancelación, nacimiento, fecho, encerramento
     duração, emissão, data da reserva, data de reserva, pagamento, cancelamento, imbarco, chiusura
@@ -134,13 +133,13 @@ const GENERAL_LABELS = {
     uitgifte, boekingsdatum, geboekt op, betaling, annuleren, annulering, openingstijden`,
   validity: `valid, validity, gültig, gültigkeit, geltungsdauer, valable, validité, válido, validez
     validade, validità, geldig, geldigheid`,
-  previous: `before the change, vor der änderung, avant modification, antes del cambio
+  previous: `como era, before the change, vor der änderung, avant modification, antes del cambio
     antes da alteração, prima della modifica, voor de wijziging, previous, previously, old, original, originally, former, was, instead of, bisher
     bisherige, bisheriger, ursprünglich, ursprüngliche, ursprünglicher, alt, alte, alter, vorher
     statt, anstatt, ancien, ancienne, anciens, initial, initiale, initialement, au lieu de
     anterior, antes, antiguo, antigo, en lugar de, em vez de, precedente, originale, originario
     vecchio, invece di, anziché, oud, oude, oorspronkelijk, oorspronkelijke, vorige, in plaats van`,
-  current: `after the change, nach der änderung, après modification, después del cambio, después
+  current: `como ficou, after the change, nach der änderung, après modification, después del cambio, después
     depois, depois da alteração, dopo la modifica, na de wijziging, nachher, new, now, updated, revised, neu, neue, neuer, neues, jetzt, aktuell, nouveau, nouvel
     nouvelle, nouveaux, nuevo, nueva, nuevos, ahora, novo, nova, novos, agora, nuovo, nuova, nuovi
     nieuw, nieuwe`,
@@ -158,7 +157,7 @@ const GENERAL_LABELS = {
   // Words that may accompany a label without changing what it names.
   filler: `the, your, of, and, s, for, at, on, in, number, no, nr, n, num, code, id, details
     information, info, summary, scheduled, estimated, local, main, lead, primary, first, last, full
-    type, travel, journey, rental, record, included, checked, hold, assigned, selected, reserved
+    type, travel, journey, schedule, rental, record, included, checked, hold, assigned, selected, reserved
     ihr, ihre, dein, deine, der, des, die, und, am, um, nummer, daten, ortszeit, anreisende, votre
     vos, le, la, les, l, d, et, numéro, détails, prévu, prévue, principal, voyage, tu, su, el, los
     y, datos, detalles, código, viaje, último, última, ultimo, dernier, letzter, o, sua, seu, do, dos, e, dados, detalhes, viagem, il, tuo

@@ -4,6 +4,10 @@ export const STATION_WORDS = `station, central, centrale, centraal, internationa
   junction, street, cross, terminus, union, penn, hbf, hb, hauptbahnhof, bahnhof, bf, bhf, gare, midi
   nord, tgv, ville, estación, estação, stazione, termini, porta, hl n, główny, centralna`;
 
+/** The lower-case words inside the name of a station or a stay, as in "Gare de Lyon". */
+export const PLACE_PARTICLES = `de, du, des, la, le, l, d, di, del, della, alle, da, do, dos, aux, sur
+  am, an, der, zum, zur, upon, of, the, y`;
+
 export const LODGING_WORDS = `hotel, hotels, hostel, motel, inn, resort, lodge, suites, apartment
   apartments, aparthotel, guesthouse, guest house, b&b, bed and breakfast, residence, villa, cottage
   cabin, chalet, loft, studio, camping, campground, ryokan, riad, pension, gasthof, gasthaus

@@ -22,7 +22,7 @@ export const TOPICS = {
   train: `train, trains, rail, railway, railways, railcard, trainline, platform, coach, carriage
     off peak, advance single, anytime, zug, züge, zugnummer, zugbindung, bahn, bahncard, bahnhof
     hbf, hauptbahnhof, gleis, fahrkarte, sparpreis, flexpreis, hinfahrt, rückfahrt, ice, railjet
-    nightjet, gare, tgv, inoui, ter, intercités, tren, trenes, ave, avlo, alvia, andén, comboio
+    nightjet, gare, tgv, inoui, ter, intercités, tren, trenes, avlo, alvia, andén, comboio
     trem, carruagem, alfa pendular, intercidades, treno, treni, carrozza, binario, frecciarossa
     frecciargento, frecciabianca, regionale, centrale, trein, treinreis, treinticket, rijtuig, spoor
     centraal, intercity, eurocity, sprinter, shinkansen, tåg, tog, vlak, pociąg, juna, ${RAIL_OPERATORS}`,
@@ -33,7 +33,8 @@ export const TOPICS = {
     hébergement, logement, habitación, habitaciones, noche, noches, estancia, alojamiento, huésped
     huéspedes, quarto, quartos, noite, noites, diárias, estadia, alojamento, hospedagem, hóspede
     hóspedes, camera, camere, notte, notti, soggiorno, struttura, kamer, kamers, nachten
-    overnachting, overnachtingen, verblijf, accommodatie, uitchecken`,
+    overnachting, overnachtingen, inn, motel, lodge, pension, ferienhaus, gîte, appartement, apartamento
+    apartamentos, hostal, pousada, albergo, agriturismo, verblijf, accommodatie, uitchecken`,
   car: `car rental, rental car, car hire, hire car, rent a car, rental, vehicle, or similar, driver
     mileage, mietwagen, autovermietung, anmietung, fahrzeug, fahrzeuggruppe, fahrzeugklasse
     oder ähnlich, fahrer, location de voiture, voiture de location, véhicule, ou similaire, loueur
@@ -42,7 +43,7 @@ export const TOPICS = {
     autohuur, autoverhuur, voertuig, of vergelijkbaar, of gelijkwaardig, bestuurder`,
   // Bookings that have dates and times too, but are none of the four types.
   unsupported: `bus, buses, coach station, flixbus, ferry, vessel, cruise, taxi, shuttle, chauffeur
-    car park, parking, restaurant, table, appointment, concert, cinema, parcel, delivery, shipping, shipped, dispatched, qty, versand
+    car park, parking, restaurant, table, appointment, event, venue, conference, festival, veranstaltung, concert, cinema, parcel, delivery, shipping, shipped, dispatched, qty, versand
     artikel, expédition, envío, artículo, articolo, articoli, magazzino, verzending, fernbus
     busbahnhof, zob, fähre, parkplatz, parkhaus, tisch, termin, paket, lieferung, autocar
     gare routière, traversée, rendez vous, colis, livraison, autobús, aparcamiento, mesa, cita
