@@ -15,7 +15,7 @@ export function createDevContext(adminApp) {
     mailSender: createRecordingMailSender(firestore),
     pushSender: createRecordingPushSender(firestore, createAlertPushSender(firestore)),
     ticketReader: createTicketReader(),
-    flightStatusSource: createScriptedFlightStatusSource(firestore),
+    flightStatusSource: createScriptedFlightStatusSource(),
     config: {
       mailSigningSecret: MAIL_SIGNING_SECRET,
       secretNames: { mailSigning: [], smtp: [], flightSource: [] },
