@@ -8,11 +8,11 @@ import { NewBookingForm } from '../components/bookingForm/NewBookingForm.js';
 import { useOpenTrip } from '../hooks/useOpenTrip.js';
 import { canEditBooking } from '../stores/tripViews.js';
 
-function UnavailableState({ onBack, ...emptyStateProps }) {
+function UnavailableState({ actionTitle, onAction, ...emptyStateProps }) {
   return (
     <ScrollBody>
       <EmptyState {...emptyStateProps}>
-        <Button title="Go back" variant="secondary" onPress={onBack} />
+        <Button title={actionTitle} variant="secondary" onPress={onAction} />
       </EmptyState>
     </ScrollBody>
   );
@@ -39,7 +39,6 @@ export function BookingFormScreen({ navigation, route }) {
     return <BookingEditor booking={booking} isDeleted={!storedBooking} />;
   }
 
-  const goBack = () => navigation.goBack();
   const creator = view.members.find(({ userId }) => userId === booking?.createdBy);
   const editors =
     creator?.role === 'member' ? `${creator.displayName} or the organizer` : 'the organizer';
@@ -50,7 +49,8 @@ export function BookingFormScreen({ navigation, route }) {
           icon="lock-closed-outline"
           title="You can’t edit this one"
           message={`Only ${editors} can change this booking.`}
-          onBack={goBack}
+          actionTitle="View booking"
+          onAction={() => navigation.replace('Booking', { tripId: view.trip.id, bookingId })}
         />
       )}
       {!booking && view.hasLoaded('bookings') && (
@@ -58,7 +58,8 @@ export function BookingFormScreen({ navigation, route }) {
           icon="trash-outline"
           title="This booking was deleted"
           message="It’s no longer part of the trip."
-          onBack={goBack}
+          actionTitle="Go back"
+          onAction={() => navigation.goBack()}
         />
       )}
       {!view.hasLoaded('bookings') && (

@@ -1,5 +1,6 @@
 import { Fragment, useMemo, useState } from 'react';
 import { getLocalStart } from '../../functions/domain/booking.js';
+import { joinFacts } from '../../functions/domain/bookingText.js';
 import { formatDate } from '../../functions/domain/format.js';
 import { needsReview } from '../../functions/domain/importPlan.js';
 import { LoadingState } from '../components/app/LoadingState.js';
@@ -14,19 +15,17 @@ import { InboxItemCard } from '../components/inbox/InboxItemCard.js';
 import { UnknownSenderSheet } from '../components/inbox/UnknownSenderSheet.js';
 import { useNow } from '../hooks/useNow.js';
 import { useOpenTrip } from '../hooks/useOpenTrip.js';
-import { canEditBooking } from '../stores/tripViews.js';
 import { bookingTypeStyles } from '../styles/tokens.js';
 import { groupInboxItems, isFromUnknownSender } from '../utils/inboxItems.js';
 
 function toBookingRow(booking) {
   const { icon, color } = bookingTypeStyles[booking.type];
   const date = getLocalStart(booking)?.date;
-  const remarks = [date && formatDate(date), needsReview(booking) && 'Needs review'];
   return {
     icon,
     iconColor: color,
     title: booking.title,
-    subtitle: remarks.filter(Boolean).join(' · '),
+    subtitle: joinFacts(date && formatDate(date), needsReview(booking) && 'Needs review'),
   };
 }
 
@@ -46,8 +45,7 @@ export function ImportInboxScreen({ navigation }) {
   const enterByHand = () => navigation.navigate('BookingForm', { tripId });
 
   function openBooking(booking) {
-    const isReviewable = needsReview(booking) && canEditBooking(view, booking);
-    navigation.navigate(isReviewable ? 'BookingForm' : 'Booking', {
+    navigation.navigate(needsReview(booking) ? 'BookingForm' : 'Booking', {
       tripId,
       bookingId: booking.id,
     });
@@ -87,7 +85,7 @@ export function ImportInboxScreen({ navigation }) {
               <EmptyState
                 icon="mail-open-outline"
                 title="Nothing forwarded yet"
-                message="Forward a flight, hotel, train or car confirmation, and it joins the timeline in seconds."
+                message="Forward any flight, hotel, train or car confirmation to add it to the trip."
               >
                 <Button variant="text" title="Enter by hand instead" onPress={enterByHand} />
               </EmptyState>

@@ -76,9 +76,12 @@ export function AirportField({ form, name, warning }) {
         pressedScale={0.985}
         style={[getControlStyle(state), styles.tile]}
       >
-        <Row isSpread gap={4}>
-          <Text variant="hero" color={iata ? colors.text : colors.secondaryText}>
-            {iata ?? '–'}
+        <Row isSpread gap={4} style={styles.codeRow}>
+          <Text
+            variant={iata ? 'hero' : 'heading'}
+            color={iata ? colors.text : colors.secondaryText}
+          >
+            {iata ?? 'Choose'}
           </Text>
           <Icon name="search" size={18} />
         </Row>
@@ -102,6 +105,7 @@ export function AirportField({ form, name, warning }) {
 
 const styles = StyleSheet.create({
   tile: { paddingTop: 8, paddingBottom: 11 },
+  codeRow: { minHeight: 42 },
   codeTile: {
     width: 56,
     height: 40,

@@ -1,7 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+import { ENDPOINT_NAMES } from '../../../functions/domain/bookingText.js';
 import { formatDate } from '../../../functions/domain/format.js';
 import { suggestCheckOutDate, suggestStartDate } from '../../utils/bookingForm/suggestions.js';
 import { DateTimeField } from '../form/DateTimeField.js';
-import { END_NAMES } from './formLayouts.js';
 
 export const SCHEDULE_FIELDS = {
   startDate: { end: 'start', mode: 'date' },
@@ -13,6 +14,8 @@ export const SCHEDULE_FIELDS = {
   checkInTime: { end: 'start', mode: 'time' },
   checkOutTime: { end: 'end', mode: 'time' },
 };
+// In a narrower window, half a row has no room for both a date and its icon.
+const MIN_WIDTH_FOR_DATE_ICON = 370;
 const OPTIONAL_FIELD_NAMES = ['endTime', 'checkInTime', 'checkOutTime'];
 
 /** The value at which the picker of each empty field opens. */
@@ -36,9 +39,11 @@ export function ScheduleField({ form, name, warning }) {
   const { end, mode } = SCHEDULE_FIELDS[name];
   const value = completedValues[name];
   const isCurrentYear = value?.slice(0, 4) === context.today.slice(0, 4);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DATE_ICON;
   const dateProps = {
     text: mode === 'date' && value && formatDate(value, isCurrentYear ? undefined : 'd MMM yyyy'),
     placeholder: 'Date',
+    ...(isNarrow && value && { icon: null }),
   };
   // An end date without a time cannot be saved, so the two are cleared together.
   const endTimeProps = {
@@ -49,7 +54,7 @@ export function ScheduleField({ form, name, warning }) {
       control={control}
       name={name}
       mode={mode}
-      label={`${END_NAMES[completedValues.type][end]} ${mode}`}
+      label={`${ENDPOINT_NAMES[completedValues.type][end]} ${mode}`}
       warning={warning}
       suggestedValue={getPickerSuggestions(form)[name]}
       isOptional={OPTIONAL_FIELD_NAMES.includes(name)}

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ENDPOINT_NAMES } from '../../../functions/domain/bookingText.js';
 import { colors, MIN_TARGET_SIZE } from '../../styles/tokens.js';
 import { getReferenceInstant, listTripTimeZones } from '../../utils/bookingForm/suggestions.js';
 import {
@@ -14,7 +15,6 @@ import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
 import { Field } from '../form/Field.js';
 import { SearchSheet } from '../form/SearchList.js';
-import { END_NAMES } from './formLayouts.js';
 
 function describeSource({ source, placeName }, endNames) {
   return {
@@ -47,11 +47,11 @@ export function TimeZoneField({ form, name, warning }) {
   const { completedValues, context } = form;
   const { type, zones } = completedValues;
   const { timeZone } = zones[name];
-  const endName = END_NAMES[type][name === 'startTz' ? 'start' : 'end'];
+  const endName = ENDPOINT_NAMES[type][name === 'startTz' ? 'start' : 'end'];
   const title = type === 'hotel' ? 'Time zone' : `${endName} time zone`;
   const instant = getReferenceInstant(completedValues, context);
   const text = timeZone ? describeTimeZone(timeZone, instant) : 'Time zone not set';
-  const sourceText = describeSource(zones[name], END_NAMES[type]);
+  const sourceText = describeSource(zones[name], ENDPOINT_NAMES[type]);
 
   const searchOptions = useCallback(
     (query) => {

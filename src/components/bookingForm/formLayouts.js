@@ -63,13 +63,3 @@ export const TEXT_FIELD_PROPS = {
   title: { label: 'Title', hint: 'Leave it empty to use the suggested one.' },
   notes: { label: 'Notes', placeholder: 'Everyone on the trip can read these', multiline: true },
 };
-
-const LEG_END_NAMES = { start: 'Departure', end: 'Arrival' };
-
-/** What each type calls its start and its end. */
-export const END_NAMES = {
-  flight: LEG_END_NAMES,
-  hotel: { start: 'Check-in', end: 'Check-out' },
-  train: LEG_END_NAMES,
-  car: { start: 'Pick-up', end: 'Drop-off' },
-};

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useConfig } from '../../hooks/useApp.js';
 import { useProfile } from '../../hooks/useUser.js';
 import { colors, gradients, MIN_TARGET_SIZE } from '../../styles/tokens.js';
@@ -9,11 +9,20 @@ import { Column, Row } from '../base/Layout.js';
 import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
 
+// In a narrower window the address needs smaller type to stay on one line.
+const MIN_WIDTH_FOR_LARGE_ADDRESS = 370;
+
+function describeSenders({ email, senderAddresses }) {
+  if (senderAddresses.length < 2) return [email, ...senderAddresses].join(' or ');
+  return `${email} or your ${senderAddresses.length} other addresses`;
+}
+
 /** The trip's forwarding address, and the user's addresses that it accepts mail from. */
 export function ForwardingCards({ trip }) {
   const navigation = useNavigation();
   const { mailDomain } = useConfig();
-  const { email, senderAddresses } = useProfile();
+  const profile = useProfile();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_ADDRESS;
   return (
     <Column gap={6}>
       {trip.inboxAlias ? (
@@ -22,6 +31,7 @@ export function ForwardingCards({ trip }) {
           subject="Forwarding address"
           value={`${trip.inboxAlias}@${mailDomain}`}
           gradient={gradients.accentCard}
+          valueStyle={isNarrow && styles.narrowAddress}
         />
       ) : (
         <Banner
@@ -34,7 +44,7 @@ export function ForwardingCards({ trip }) {
       <Touchable pressedScale={1} onPress={() => navigation.navigate('SenderAddress')}>
         <Row style={styles.senders}>
           <Column isFlexible>
-            <Text variant="caption">Send it from {[email, ...senderAddresses].join(' or ')}</Text>
+            <Text variant="caption">Send it from {describeSenders(profile)}</Text>
           </Column>
           <Text color={colors.brightAccent} style={styles.action}>
             Add address
@@ -46,6 +56,7 @@ export function ForwardingCards({ trip }) {
 }
 
 const styles = StyleSheet.create({
+  narrowAddress: { fontSize: 14, letterSpacing: -0.2 },
   senders: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 4 },
   action: { fontWeight: '700' },
 });

@@ -87,8 +87,8 @@ export function PhotoSourceChooser({ errorMessage, onPicked }) {
           Photograph a ticket
         </Text>
         <Text color={colors.secondaryText} align="center" style={styles.message}>
-          Lay it flat in good light, with the barcode in view. You check the details before anything
-          is saved.
+          Lay it flat in good light, with the barcode in view. You’ll check the details before
+          saving.
         </Text>
       </Column>
       <Button icon="camera" title="Take a photo" onPress={() => choosePhoto('camera')} />

@@ -1,5 +1,4 @@
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
-import { PHOTO_LIMITS } from '../../../functions/domain/limits.js';
 import { useTicketReading } from '../../hooks/useTicketReading.js';
 import { colors } from '../../styles/tokens.js';
 import { ScrollBody } from '../app/Screen.js';
@@ -28,7 +27,7 @@ export function TicketReading({ photo, onRead, onFailure, onCancel }) {
           <Text variant="title">Reading…</Text>
         </Row>
         <Text color={colors.secondaryText} align="center">
-          Usually a few seconds, and never more than {PHOTO_LIMITS.timeoutMs / 1000}.
+          This usually takes a few seconds.
         </Text>
       </Column>
       <Button variant="secondary" title="Cancel" onPress={onCancel} />

@@ -18,16 +18,25 @@ function getPriority({ iata, rank, city, municipality }) {
   return rank * 4 + (MAIN_AIRPORT_CODES.has(iata) ? 2 : 0) + (isInsideCity ? 1 : 0);
 }
 
-/** Airports with scheduled service, most likely first. */
+/** Airports with scheduled service, most likely first, and those of one city together. */
+function listRankedAirports() {
+  const airportsByCity = new Map();
+  const airports = listAirports().filter(({ rank }) => rank > 0);
+  for (const airport of airports.sort(
+    (first, second) => getPriority(second) - getPriority(first),
+  )) {
+    const key = `${airport.city}, ${airport.countryIso2}`;
+    airportsByCity.set(key, [...(airportsByCity.get(key) ?? []), airport]);
+  }
+  return [...airportsByCity.values()].flat();
+}
+
 function getSearchEntries() {
-  searchEntries ??= listAirports()
-    .filter(({ rank }) => rank > 0)
-    .sort((first, second) => getPriority(second) - getPriority(first))
-    .map((airport) => ({
-      airport,
-      cityKey: normalizeWords(airport.city),
-      text: ` ${normalizeWords(`${airport.iata} ${airport.name} ${airport.city} ${airport.municipality}`)}`,
-    }));
+  searchEntries ??= listRankedAirports().map((airport) => {
+    const { iata, name, city, municipality } = airport;
+    const text = normalizeWords(`${iata} ${name} ${city} ${municipality}`);
+    return { airport, cityKey: normalizeWords(city), text: ` ${text}` };
+  });
   return searchEntries;
 }
 

@@ -5,9 +5,9 @@ import {
   UNKNOWN_TIME_ZONE,
 } from '../../../functions/domain/booking.js';
 import { bookingSchema } from '../../../functions/domain/bookingSchema.js';
+import { formatStayLength } from '../../../functions/domain/bookingText.js';
 import { timeSchema } from '../../../functions/domain/fieldSchemas.js';
 import { formatDayOffset, formatDuration } from '../../../functions/domain/format.js';
-import { formatCount } from '../../../functions/domain/text.js';
 import {
   getDaysBetween,
   getMinutesBetween,
@@ -108,10 +108,10 @@ export function parseFormValues(values, context) {
  * `completedValues`, or null while its end is missing or precedes its start.
  */
 export function describeDuration(completedValues, booking) {
-  const { type, checkIn, checkOut, startDate, endDate } = completedValues;
+  const { type, startDate, endDate } = completedValues;
   if (type === 'hotel') {
-    const nightCount = checkIn && checkOut ? getDaysBetween(checkIn, checkOut) : 0;
-    return nightCount > 0 ? { text: formatCount(nightCount, 'night') } : null;
+    const text = formatStayLength({ details: completedValues });
+    return text && { text };
   }
   const { startAt, endAt } = buildSchedule(completedValues, booking);
   if (!startAt || !endAt || endAt < startAt) return null;

@@ -3,11 +3,11 @@
 // and `dropoffPlace` blank, for as long as they follow other fields.
 import { getAirlineOfFlight } from '../../../functions/domain/airlines.js';
 import {
-  buildDefaultTitle,
   getLocalEnd,
   getLocalStart,
   UNKNOWN_TIME_ZONE,
 } from '../../../functions/domain/booking.js';
+import { getCustomTitle } from '../../../functions/domain/bookingText.js';
 import { addDays, getMinutesBetween, toInstant } from '../../../functions/domain/time.js';
 
 // Longer than any scheduled flight, and short enough that a mistyped hour is not read as next day.
@@ -85,11 +85,11 @@ function getScheduleValues(booking) {
 
 /** The values of a stored or imported booking. Its zones come from `suggestTimeZones`. */
 export function toFormValues(booking) {
-  const { type, title, confirmationCode, travelers, notes, details } = booking;
+  const { type, confirmationCode, travelers, notes, details } = booking;
   const values = createFormValues(type, {
     ...details,
     ...(type !== 'hotel' && getScheduleValues(booking)),
-    title: title !== buildDefaultTitle(booking) && title,
+    title: getCustomTitle(booking),
     seats: details.seats?.join(', '),
     dropoffPlace: details.dropoffPlace !== details.pickupPlace && details.dropoffPlace,
     confirmationCode,
