@@ -1,54 +1,66 @@
 import { getLocalEnd, getLocalStart, UNKNOWN_TIME_ZONE } from './booking.js';
 import { getCurrentFlightStatus, getExpectedTimes } from './flightStatus.js';
-import { getDaysBetween, getMinutesBetween, isTimeZone, toLocal } from './time.js';
+import { getDaysBetween, isTimeZone, MINUTE_MS, toLocal } from './time.js';
+
+// Looking a zone up is slow, and a trip repeats few zones.
+const displayZonesByName = new Map();
 
 /** The security rules check only the syntax of a zone name, so a stored one may be unknown. */
-export function replaceUnknownZones(booking) {
-  const [startTz, endTz] = [booking.startTz, booking.endTz].map((timeZone) =>
-    timeZone && isTimeZone(timeZone) ? timeZone : UNKNOWN_TIME_ZONE,
-  );
+function getDisplayZone(timeZone) {
+  if (!displayZonesByName.has(timeZone)) {
+    const isKnown = Boolean(timeZone) && isTimeZone(timeZone);
+    displayZonesByName.set(timeZone, isKnown ? timeZone : UNKNOWN_TIME_ZONE);
+  }
+  return displayZonesByName.get(timeZone);
+}
+
+function replaceUnknownZones(booking) {
+  const startTz = getDisplayZone(booking.startTz);
+  const endTz = getDisplayZone(booking.endTz);
   const isUnchanged = startTz === booking.startTz && endTz === booking.endTz;
   return isUnchanged ? booking : { ...booking, startTz, endTz };
 }
 
-function buildEndpoint({ bookedLocal, bookedAt, expectedAt, timeZone }) {
+function buildEndpoint(bookedLocal, bookedAt, expectedAt, timeZone) {
   if (!bookedLocal) return null;
-  const isChanged = Boolean(bookedAt) && getMinutesBetween(bookedAt, expectedAt) !== 0;
+  // The rules accept a stay that has dates but no instants.
+  const bookedMs = Date.parse(bookedAt ?? `${bookedLocal.date}T12:00Z`);
+  const instantMs = expectedAt === bookedAt ? bookedMs : Date.parse(expectedAt);
+  const isChanged = Math.abs(instantMs - bookedMs) >= MINUTE_MS;
   const { date, time } = isChanged ? toLocal(expectedAt, timeZone) : bookedLocal;
   return {
-    instant: expectedAt ?? `${date}T12:00:00.000Z`,
+    instantMs,
     timeZone,
     date,
     time: time ?? null,
+    bookedMs,
     bookedDate: bookedLocal.date,
     replacedTime: isChanged ? bookedLocal.time : null,
-    isLate: isChanged && expectedAt > bookedAt,
+    isLate: isChanged && instantMs > bookedMs,
   };
 }
 
 /**
- * The best known times of a booking. `start` and `end` are null or `{ instant, timeZone, date, time,
- * bookedDate, replacedTime, isLate }`, where `replacedTime` is the booked time if the flight status
- * changed it. `status` is null unless `storedStatus` was fetched for this flight.
+ * The best known times of a booking. `start` and `end` are null or an endpoint: the expected
+ * `instantMs`, `date` and `time` in `timeZone`; `bookedMs` and `bookedDate`; and, if the flight
+ * status changed the time, `replacedTime` and `isLate`. `status` is null unless `storedStatus` was
+ * fetched for this flight.
  */
 export function getBookingSchedule(storedBooking, storedStatus) {
   const booking = replaceUnknownZones(storedBooking);
+  const { startAt, startTz, endAt, endTz, cancelledAt } = booking;
   const status = getCurrentFlightStatus(booking, storedStatus);
   const expected = status ? getExpectedTimes(booking, status) : booking;
-  const start = buildEndpoint({
-    bookedLocal: getLocalStart(booking),
-    bookedAt: booking.startAt,
-    expectedAt: expected.startAt,
-    timeZone: booking.startTz,
-  });
-  const end = buildEndpoint({
-    bookedLocal: getLocalEnd(booking),
-    bookedAt: booking.endAt,
-    expectedAt: expected.endAt,
-    timeZone: booking.endTz,
-  });
-  const isCancelled = Boolean(booking.cancelledAt) || status?.lastKnownState === 'cancelled';
-  return { status, start, end, isCancelled };
+  return {
+    status,
+    start: buildEndpoint(getLocalStart(booking), startAt, expected.startAt, startTz),
+    end: buildEndpoint(getLocalEnd(booking), endAt, expected.endAt, endTz),
+    isCancelled: Boolean(cancelledAt) || status?.lastKnownState === 'cancelled',
+  };
+}
+
+export function getMinutesBetweenEndpoints(first, second) {
+  return Math.round((second.instantMs - first.instantMs) / MINUTE_MS);
 }
 
 /** Days from the booked start date to the date of `endpoint`; negative across the date line. */
@@ -58,6 +70,6 @@ export function getDayOffset({ start }, endpoint) {
 
 /** Minutes from start to end, or null if either is missing or they are out of order. */
 export function getDurationMinutes({ start, end }) {
-  const minuteCount = start && end ? getMinutesBetween(start.instant, end.instant) : 0;
+  const minuteCount = start && end ? getMinutesBetweenEndpoints(start, end) : 0;
   return minuteCount > 0 ? minuteCount : null;
 }

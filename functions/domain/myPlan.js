@@ -1,19 +1,35 @@
 import { getComparisonKey } from './text.js';
 import { findTravelerMember, formatTravelerName } from './travelers.js';
 
-/**
- * Returns `getTravelerId(name)`: the user id of the member with that name, or else a key of the
- * name. Matching is slow and a trip repeats few names, so results are cached.
- */
-export function createTravelerResolver(members) {
+const resolversByMembers = new WeakMap();
+
+function getNameKey(name) {
+  return getComparisonKey(formatTravelerName(name ?? ''));
+}
+
+function createTravelerResolver(members) {
+  const memberKeys = members.map(({ displayName }) => getNameKey(displayName));
   const idsByName = new Map();
   return function getTravelerId(name) {
     if (!idsByName.has(name)) {
-      const member = findTravelerMember(name, members);
-      idsByName.set(name, member?.userId ?? `name:${getComparisonKey(formatTravelerName(name))}`);
+      const nameKey = getNameKey(name);
+      const namesakes = members.filter((_, index) => memberKeys[index] === nameKey);
+      const member = namesakes.length === 1 ? namesakes[0] : findTravelerMember(name, members);
+      idsByName.set(name, member?.userId ?? `name:${nameKey}`);
     }
     return idsByName.get(name);
   };
+}
+
+/**
+ * Returns `getTravelerId(name)`: the user id of the member with that name, or else a key of the
+ * name. Inexact matching is slow, so results are cached for as long as `members` lives.
+ */
+export function getTravelerResolver(members) {
+  if (!resolversByMembers.has(members)) {
+    resolversByMembers.set(members, createTravelerResolver(members));
+  }
+  return resolversByMembers.get(members);
 }
 
 /** A booking with no travelers belongs to everyone. */
@@ -28,7 +44,7 @@ export function hasSharedTraveler(firstBooking, secondBooking, getTravelerId) {
  * belongs to its creator, so that a nickname does not hide a member's own ticket.
  */
 export function listMemberBookings({ bookings, members }, userId) {
-  const getTravelerId = createTravelerResolver(members);
+  const getTravelerId = getTravelerResolver(members);
   const memberIds = new Set(members.map((member) => member.userId));
   return bookings.filter(({ travelers, createdBy }) => {
     if (travelers.length === 0) return true;

@@ -1,4 +1,4 @@
-import { createTravelerResolver } from './myPlan.js';
+import { getTravelerResolver } from './myPlan.js';
 import { addDays, getDaysBetween, listNights } from './time.js';
 import { listTimelineEntries } from './timelineEntries.js';
 import { describeGapBefore, describeZoneChangeAfter } from './timelineGaps.js';
@@ -11,7 +11,7 @@ function getDayNumber({ startDate, endDate }, date) {
 
 /** Entries stay in UTC order, so a date gets a second header after a date-line crossing. */
 function buildDayRows(entries, { trip, members = [], flightStatusesByBookingId = {} }, today) {
-  const getTravelerId = createTravelerResolver(members);
+  const getTravelerId = getTravelerResolver(members);
   const headerCountsByDate = new Map();
   const rows = [];
   entries.forEach((entry, index) => {

@@ -11,13 +11,12 @@ function getRank({ type }, side) {
 }
 
 function buildEntry(booking, schedule, side) {
-  const bookedAt = side === 'start' ? booking.startAt : booking.endAt;
   return {
     booking,
     schedule,
     side,
     date: schedule[side].bookedDate,
-    sortMs: Date.parse(bookedAt ?? schedule[side].instant),
+    sortMs: schedule[side].bookedMs,
     rank: getRank(booking, side),
   };
 }
@@ -28,39 +27,51 @@ export function hasEndEntry(booking, { start, end, isCancelled }) {
   return !isTransportLeg(booking) || (!isCancelled && end.bookedDate !== start.bookedDate);
 }
 
-function addToGroup(groups, key, value) {
-  if (groups.has(key)) groups.get(key).push(value);
-  else groups.set(key, [value]);
-}
-
-/** By local date, the instants that an untimed check-out precedes and an untimed check-in follows. */
-function groupMovementsByDate(entries) {
-  const departuresByDate = new Map();
-  const arrivalsByDate = new Map();
-  for (const { booking, schedule, side, date, sortMs } of entries) {
-    if (schedule.isCancelled || !schedule[side].time) continue;
-    const isLeg = isTransportLeg(booking);
-    if (side === 'start' || !isLeg) addToGroup(departuresByDate, date, sortMs);
-    if (isLeg && schedule.end) {
-      addToGroup(arrivalsByDate, schedule.end.bookedDate, Date.parse(booking.endAt));
-    } else if (isLeg || (booking.type === 'hotel' && side === 'end')) {
-      addToGroup(arrivalsByDate, date, sortMs);
-    }
+/** Groups `[date, instantMs]` pairs by date. */
+function groupByDate(pairs) {
+  const groups = new Map();
+  for (const [date, instantMs] of pairs) {
+    if (!groups.has(date)) groups.set(date, []);
+    groups.get(date).push(instantMs);
   }
-  return { departuresByDate, arrivalsByDate };
+  return groups;
 }
 
-/**
- * Moves an untimed check-out before its day's first departure, and an untimed check-in after its
- * last arrival. A date repeats across the date line, so neither moves past the stay's other end.
- */
-function positionUntimedStay([checkIn, checkOut], { departuresByDate, arrivalsByDate }) {
-  const { start, end } = checkIn.schedule;
-  if (checkOut && !end.time) {
+// A date repeats across the date line, so neither function below moves an entry past the other end
+// of its own stay. Each of `stays` is `[checkIn, checkOut]`, and `checkOut` may be undefined.
+
+/** Moves each untimed check-out before the first departure, pick-up or check-in of its date. */
+function positionUntimedCheckOuts(stays, activeEntries) {
+  const departuresByDate = groupByDate(
+    activeEntries
+      .filter(({ side, schedule }) => side === 'start' && schedule.start.time)
+      .map(({ date, sortMs }) => [date, sortMs]),
+  );
+  for (const [checkIn, checkOut] of stays) {
+    if (!checkOut || checkOut.schedule.end.time) continue;
     const departures = departuresByDate.get(checkOut.date) ?? [];
     checkOut.sortMs = Math.min(checkOut.sortMs, ...departures.filter((ms) => ms > checkIn.sortMs));
   }
-  if (!start.time) {
+}
+
+/** A leg without an arrival time counts as arriving when it departs. */
+function getArrival({ booking, schedule, date, sortMs }) {
+  const hasArrivalTime = isTransportLeg(booking) && schedule.end;
+  return hasArrivalTime ? [schedule.end.bookedDate, schedule.end.bookedMs] : [date, sortMs];
+}
+
+/** Moves each untimed check-in after the last arrival or check-out of its date. */
+function positionUntimedCheckIns(stays, activeEntries) {
+  const arrivalsByDate = groupByDate(
+    activeEntries
+      .filter(
+        ({ booking, side }) =>
+          isTransportLeg(booking) || (booking.type === 'hotel' && side === 'end'),
+      )
+      .map(getArrival),
+  );
+  for (const [checkIn, checkOut] of stays) {
+    if (checkIn.schedule.start.time) continue;
     const arrivals = arrivalsByDate.get(checkIn.date) ?? [];
     const limitMs = checkOut?.sortMs ?? Infinity;
     checkIn.sortMs = Math.max(checkIn.sortMs, ...arrivals.filter((ms) => ms < limitMs));
@@ -94,7 +105,8 @@ export function listTimelineEntries({ bookings, flightStatusesByBookingId = {} }
     entries.push(...bookingEntries);
     if (booking.type === 'hotel') stays.push(bookingEntries);
   }
-  const movements = groupMovementsByDate(entries);
-  for (const stayEntries of stays) positionUntimedStay(stayEntries, movements);
+  const activeEntries = entries.filter(({ schedule }) => !schedule.isCancelled);
+  positionUntimedCheckOuts(stays, activeEntries);
+  positionUntimedCheckIns(stays, activeEntries);
   return { entries: entries.sort(compareEntries), undatedBookings };
 }

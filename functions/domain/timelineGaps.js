@@ -1,9 +1,10 @@
 // The text between two cards: a layover, a wait or a change of time zone.
 import { isTransportLeg, UNKNOWN_TIME_ZONE } from './booking.js';
-import { ENDPOINT_NAMES, getStopName } from './bookingText.js';
+import { getMinutesBetweenEndpoints } from './bookingSchedule.js';
+import { ENDPOINT_NAMES, formatServiceNumber, getStopName } from './bookingText.js';
 import { formatDuration } from './format.js';
 import { hasSharedTraveler } from './myPlan.js';
-import { getMinutesBetween, getUtcOffsetMinutes } from './time.js';
+import { MINUTE_MS } from './time.js';
 import { hasEndEntry } from './timelineEntries.js';
 import { findConnections, MIN_CONNECTION_MINUTES } from './warnings.js';
 
@@ -18,22 +19,31 @@ function isArrivalEntry({ booking, schedule, side }) {
   return side === 'end' || !hasEndEntry(booking, schedule);
 }
 
-/** The nearest entries before `index` that share a traveler, back to the last stay or rental. */
-function listPreviousLegEntries(entries, index, getTravelerId) {
-  const { booking } = entries[index];
+/**
+ * The legs before `entries[index]` that share a traveler with it and arrive within MAX_GAP_MINUTES,
+ * nearest first. A stay or rental of those travelers ends the search.
+ */
+function listRecentLegEntries(entries, index, getTravelerId) {
+  const entry = entries[index];
   const legEntries = [];
   for (let offset = 1; offset <= Math.min(index, MAX_LOOKBACK_COUNT); offset++) {
-    const entry = entries[index - offset];
-    if (entry.schedule.isCancelled) continue;
-    if (!hasSharedTraveler(entry.booking, booking, getTravelerId)) continue;
-    if (!isTransportLeg(entry.booking)) break;
-    legEntries.push(entry);
+    const previous = entries[index - offset];
+    if (previous.schedule.isCancelled) continue;
+    if (!hasSharedTraveler(previous.booking, entry.booking, getTravelerId)) continue;
+    if (!isTransportLeg(previous.booking)) break;
+    if (previous.schedule.end && getGapMinutes(previous, entry) <= MAX_GAP_MINUTES) {
+      legEntries.push(previous);
+    }
   }
   return legEntries;
 }
 
 function getGapMinutes(previousEntry, entry) {
-  return getMinutesBetween(previousEntry.schedule.end.instant, entry.schedule.start.instant);
+  return getMinutesBetweenEndpoints(previousEntry.schedule.end, entry.schedule.start);
+}
+
+function formatLegName(booking) {
+  return formatServiceNumber(booking) || booking.title;
 }
 
 function describeLayover(previousEntry, entry) {
@@ -62,23 +72,30 @@ function describeWait(previousEntry, entry) {
 
 /**
  * Returns `{ text, isTight }` for the time before `entries[index]`, or null. A layover names its
- * stop, so other travelers' entries may lie between its legs. A wait follows the entry right above.
+ * first leg if other travelers' entries lie in between. A wait follows the entry right above.
  */
 export function describeGapBefore(entries, index, getTravelerId) {
   const entry = entries[index];
   if (entry.side !== 'start' || !entry.schedule.start.time || entry.schedule.isCancelled) {
     return null;
   }
-  const arrivalEntries = listPreviousLegEntries(entries, index, getTravelerId).filter(
-    (previous) => previous.schedule.end && getGapMinutes(previous, entry) <= MAX_GAP_MINUTES,
-  );
-  const connectingEntry = arrivalEntries.find(
-    (previous) => findConnections([previous.booking, entry.booking]).length > 0,
-  );
-  if (connectingEntry) return describeLayover(connectingEntry, entry);
-  const [previousEntry] = arrivalEntries;
-  const isAdjacent = previousEntry && previousEntry === entries[index - 1];
-  return isAdjacent && isArrivalEntry(previousEntry) ? describeWait(previousEntry, entry) : null;
+  const legEntries = listRecentLegEntries(entries, index, getTravelerId);
+  const entryAbove = entries[index - 1];
+  const connectingEntry =
+    isTransportLeg(entry.booking) &&
+    legEntries.find(({ booking }) => findConnections([booking, entry.booking]).length > 0);
+  if (connectingEntry) {
+    const layover = describeLayover(connectingEntry, entry);
+    if (connectingEntry === entryAbove) return layover;
+    return { ...layover, text: `${layover.text}, after ${formatLegName(connectingEntry.booking)}` };
+  }
+  const isWait = legEntries.includes(entryAbove) && isArrivalEntry(entryAbove);
+  return isWait ? describeWait(entryAbove, entry) : null;
+}
+
+/** Minutes east of UTC, read off the wall clock. Rounding up cancels the seconds that `time` omits. */
+function getOffsetMinutes({ date, time, instantMs }) {
+  return Math.ceil((Date.parse(`${date}T${time}Z`) - instantMs) / MINUTE_MS);
 }
 
 /** "Clocks go forward 1 h in Madrid" after a leg that changes the UTC offset; otherwise null. */
@@ -86,9 +103,7 @@ export function describeZoneChangeAfter(entry) {
   if (!isArrivalEntry(entry)) return null;
   const { start, end } = entry.schedule;
   if (start.timeZone === UNKNOWN_TIME_ZONE || end.timeZone === UNKNOWN_TIME_ZONE) return null;
-  const shiftMinutes =
-    getUtcOffsetMinutes(end.instant, end.timeZone) -
-    getUtcOffsetMinutes(start.instant, start.timeZone);
+  const shiftMinutes = getOffsetMinutes(end) - getOffsetMinutes(start);
   if (shiftMinutes === 0) return null;
   const direction = shiftMinutes > 0 ? 'forward' : 'back';
   const text = `Clocks go ${direction} ${formatDuration(Math.abs(shiftMinutes))}`;

@@ -10,10 +10,10 @@ const GRACE_MS = { hotel: 3 * HOUR_MS, untimedHotel: 9 * HOUR_MS, car: HOUR_MS }
 
 function buildLegStep(entry, nowMs) {
   const { start, end, status, isCancelled } = entry.schedule;
-  const dueMs = Date.parse(start.instant);
+  const dueMs = start.instantMs;
   if (isCancelled) return { ...entry, phase: 'cancelled', dueMs, expiryMs: dueMs };
   const state = status?.lastKnownState;
-  const expiryMs = state === 'landed' ? -Infinity : Date.parse((end ?? start).instant);
+  const expiryMs = state === 'landed' ? -Infinity : (end ?? start).instantMs;
   if (end && (state === 'departed' || nowMs >= dueMs)) {
     return { ...entry, side: 'end', phase: 'enRoute', dueMs, expiryMs };
   }
@@ -40,7 +40,7 @@ function listOpenSteps(entries, nowMs) {
   const arrivalMsByDate = new Map(
     legEntries
       .filter(({ schedule }) => schedule.end && !schedule.isCancelled)
-      .map(({ schedule: { end } }) => [end.bookedDate, Date.parse(end.instant)]),
+      .map(({ schedule: { end } }) => [end.bookedDate, end.instantMs]),
   );
   return [
     ...legEntries.map((entry) => buildLegStep(entry, nowMs)),

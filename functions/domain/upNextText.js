@@ -1,7 +1,7 @@
 import { isTransportLeg } from './booking.js';
 import { ENDPOINT_NAMES, formatServiceNumber, getStopName } from './bookingText.js';
 import { formatDate, formatDuration } from './format.js';
-import { getDaysBetween, getMinutesBetween, toLocal } from './time.js';
+import { getDaysBetween, MINUTE_MS, toLocal } from './time.js';
 
 const LEG_VERBS = {
   flight: { start: 'Departs', end: 'Lands' },
@@ -20,7 +20,7 @@ function formatCountdown({ booking, schedule, side, phase }, now) {
   const endpoint = schedule[side];
   const eventName = (LEG_VERBS[booking.type] ?? ENDPOINT_NAMES[booking.type])[side];
   if (!endpoint.time) return `${eventName} ${formatRelativeDate(endpoint, now)}`;
-  const minuteCount = getMinutesBetween(now, endpoint.instant);
+  const minuteCount = Math.round((endpoint.instantMs - Date.parse(now)) / MINUTE_MS);
   return minuteCount > 0 ? `${eventName} in ${formatDuration(minuteCount)}` : `${eventName} now`;
 }
 

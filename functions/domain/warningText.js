@@ -1,6 +1,6 @@
 import { formatStayLength, getStopName } from './bookingText.js';
 import { formatDate, formatDateRange, formatDuration } from './format.js';
-import { createTravelerResolver } from './myPlan.js';
+import { getTravelerResolver } from './myPlan.js';
 import { formatCount } from './text.js';
 import { addDays, getMinutesBetween } from './time.js';
 import { MIN_CONNECTION_MINUTES } from './warnings.js';
@@ -55,7 +55,7 @@ const EXPLAINERS = {
 
 function hasDifferentTravelers(bookings, members) {
   if (bookings.some(({ travelers }) => travelers.length === 0)) return false;
-  const getTravelerId = createTravelerResolver(members);
+  const getTravelerId = getTravelerResolver(members);
   const travelerLists = bookings.map(({ travelers }) =>
     [...new Set(travelers.map(getTravelerId))].sort().join(),
   );

@@ -31,7 +31,7 @@ export function useDeleteTrip(view) {
   const { requestConfirmation, showSnackbar } = useFeedback();
   const [runDeletion] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${view.trip.name}?`,
+      title: `Delete “${view.trip.name}”?`,
       message: describeDeletion(view),
       confirmLabel: 'Delete trip',
       isDestructive: true,

@@ -40,7 +40,7 @@ function listFields(booking, schedule, { members, userId }) {
     { label: 'Title', value: getCustomTitle(booking) },
     ...(isTransportLeg(booking) ? listLegFields(booking, schedule) : []),
     { label: 'Time zone', value: [...zoneNames].join(' → ') },
-    { label: 'Travelers', value: booking.travelers.map(formatTravelerName).join(', ') },
+    { label: 'Travelers', value: booking.travelers.map(formatTravelerName).join('\n') },
     {
       label: 'Added by',
       value: booking.createdBy === userId ? 'You' : (creator?.displayName ?? 'Former member'),

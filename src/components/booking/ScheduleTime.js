@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDayOffset } from '../../../functions/domain/format.js';
 import { colors } from '../../styles/tokens.js';
-import { Row } from '../base/Layout.js';
 import { Text } from '../base/Text.js';
 
 export const cancelledTextStyle = {
@@ -15,7 +14,7 @@ export function ScheduleTime({ endpoint, dayOffset = 0, isCancelled, isTrailing,
   const { time, replacedTime, isLate } = endpoint;
   const changeColor = isLate ? colors.warning : colors.success;
   return (
-    <Row gap={0} style={[styles.row, isTrailing && styles.trailing]}>
+    <View style={[styles.row, isTrailing && styles.trailing]}>
       <Text
         variant="time"
         color={replacedTime && changeColor}
@@ -33,12 +32,18 @@ export function ScheduleTime({ endpoint, dayOffset = 0, isCancelled, isTrailing,
           {formatDayOffset(dayOffset)}
         </Text>
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5, flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 5,
+    flexShrink: 1,
+  },
   trailing: { justifyContent: 'flex-end' },
   replaced: { textDecorationLine: 'line-through', fontVariant: ['tabular-nums'] },
   dayOffset: { fontWeight: '700' },

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   filledMarker: { backgroundColor: LINE_COLOR },
-  station: { flex: 1, paddingVertical: 7 },
+  station: { flex: 1, marginVertical: 7 },
   time: { maxWidth: '45%' },
 });

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     marginLeft: 37,
     paddingLeft: 12,
     borderLeftWidth: 2,
-    borderLeftColor: colors.strongBorder,
+    borderLeftColor: colors.control,
   },
   // Each extends its line across the space between two rows.
   gap: { marginTop: -spacing.gap, paddingVertical: 10 },

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     minHeight: MIN_TARGET_SIZE,
-    marginLeft: 4,
+    marginLeft: 8,
     marginRight: spacing.screen,
     paddingHorizontal: 10,
     borderRadius: radii.pill,

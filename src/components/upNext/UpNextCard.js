@@ -47,9 +47,7 @@ export function UpNextCard({ view, now }) {
             <Text variant="title" style={styles.countdown}>
               {countdown}
             </Text>
-            <Text color={colors.secondaryText} numberOfLines={2}>
-              {subject}
-            </Text>
+            <Text numberOfLines={2}>{subject}</Text>
           </Column>
           {facts.length > 0 && <FactGrid facts={facts} />}
         </Column>

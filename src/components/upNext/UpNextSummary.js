@@ -16,14 +16,10 @@ export function UpNextSummary({ view, now }) {
     <Row style={styles.summary}>
       <IconTile name={icon} color={phase === 'cancelled' ? colors.danger : color} size={40} />
       <Column isFlexible gap={1}>
-        <Text numberOfLines={2} style={styles.headline}>
-          {joinFacts(countdown, subject)}
+        <Text style={styles.headline}>{countdown}</Text>
+        <Text variant="caption" numberOfLines={2}>
+          {joinFacts(subject, ...facts.map(({ label, value }) => `${label}\u00A0${value}`))}
         </Text>
-        {facts.length > 0 && (
-          <Text variant="caption" numberOfLines={2}>
-            {joinFacts(...facts.map(({ label, value }) => `${label} ${value}`))}
-          </Text>
-        )}
       </Column>
     </Row>
   );

@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   bookingTitle: { fontWeight: '600' },
-  actions: { flexWrap: 'wrap', justifyContent: 'flex-end', marginBottom: -4 },
+  actions: { flexWrap: 'wrap', justifyContent: 'flex-end', marginBottom: -6 },
 });
