@@ -1,4 +1,5 @@
-import { createFormValues } from '../../../src/utils/bookingForm/formValues.js';
+import { parseFormValues } from '../../../src/utils/bookingForm/formContent.js';
+import { createFormValues, toFormValues } from '../../../src/utils/bookingForm/formValues.js';
 
 export function buildContext(fields = {}) {
   return {
@@ -12,4 +13,10 @@ export function buildContext(fields = {}) {
 
 export function buildValues(type, fields) {
   return { ...createFormValues(type), ...fields };
+}
+
+/** Opens `booking` in the form, applies `changes` and submits. */
+export function editBooking(booking, changes = {}, contextFields = {}) {
+  const context = buildContext({ booking, ...contextFields });
+  return parseFormValues({ ...toFormValues(booking), ...changes }, context);
 }
