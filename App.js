@@ -14,7 +14,8 @@ import { colors } from './src/styles/tokens.js';
 
 /**
  * @param firebase `{ auth, firestore, functions }`
- * @param adapters `{ device, DateTimePicker, notifications, printer, shareSheet, socialSignIn }`
+ * @param adapters `{ device, DateTimePicker, notifications, printer, requestCameraAccess,
+ *   shareSheet, socialSignIn }`
  * @param config `{ mailDomain, linkBaseUrl }`
  */
 export function App({ firebase, adapters, config }) {

@@ -16,6 +16,8 @@ export const adapters = {
   DateTimePicker: BrowserDateTimePicker,
   notifications: createMemoryNotifications(),
   printer: browserPrinter,
+  requestCameraAccess: async () =>
+    (await navigator.permissions.query({ name: 'camera' })).state !== 'denied',
   shareSheet: browserShareSheet,
   socialSignIn: accountPickerSignIn,
 };

@@ -1,3 +1,4 @@
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { device } from './device.js';
 import { NativeDateTimePicker } from './NativeDateTimePicker.js';
 import { createNotifications } from './notifications.js';
@@ -11,6 +12,7 @@ export function createPhoneAdapters(firebase) {
     DateTimePicker: NativeDateTimePicker,
     notifications: createNotifications({ firebase, device }),
     printer: createPrinter(shareSheet),
+    requestCameraAccess: async () => (await requestCameraPermissionsAsync()).granted,
     shareSheet,
   };
 }

@@ -1,18 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 // Keeps small print and barcodes legible, and the upload far below the 10 MB limit.
 const MAX_EDGE_PIXELS = 2600;
 const JPEG_QUALITY = 0.85;
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
-
-export async function requestCameraAccess() {
-  return (await requestCameraPermissionsAsync()).granted;
-}
 
 /**
  * Resolves to the photo from `source` ("camera" or "library"), or to undefined if the user cancels.

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { buildFlight, buildHotel } from '../../dev/bookingBuilders.js';
 import { MAIL_DOMAIN } from '../../dev/config.js';
@@ -21,7 +21,6 @@ import { fillField, pickValue, pressButton, waitForTextToDisappear } from './sup
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -46,8 +45,8 @@ async function choosePhoto({ buffer, width, height }, encoding = Promise.resolve
   return context;
 }
 
-async function openPhotoImport() {
-  const app = await openTrip();
+async function openPhotoImport(adapters) {
+  const app = await openTrip({ adapters });
   await chooseAddOption('Photograph a ticket');
   return app;
 }
@@ -162,8 +161,7 @@ describe('photo import', () => {
   });
 
   test('a denied camera offers the phone’s settings', async () => {
-    requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-    await openPhotoImport();
+    await openPhotoImport({ requestCameraAccess: async () => false });
 
     await pressButton('Take a photo');
     await pressButton('Open settings');

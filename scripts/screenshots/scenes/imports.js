@@ -74,13 +74,6 @@ export async function capturePhotoImportDenied({ seedDemo, openPage, capture }) 
   const { users } = await seedDemo();
   const page = await openPage({ user: users.ana });
   await waitForText(page, 'Dolomites');
-  // In a browser expo-image-picker always grants access, so this page gets a bundle that refuses.
-  await page.route(/\.bundle/, async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text()).replaceAll('granted: true', 'granted: false');
-    await route.fulfill({ response, body });
-  });
-  await page.reload();
   await openPhotoImport(page);
   await pressButton(page, 'Take a photo');
   await waitForText(page, 'Camera access is off');

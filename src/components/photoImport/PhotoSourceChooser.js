@@ -6,7 +6,7 @@ import { useAdapters, useIsOffline } from '../../hooks/useApp.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useOpenTrip } from '../../hooks/useOpenTrip.js';
 import { colors } from '../../styles/tokens.js';
-import { pickPhoto, requestCameraAccess } from '../../utils/ticketPhoto.js';
+import { pickPhoto } from '../../utils/ticketPhoto.js';
 import { ScrollBody } from '../app/Screen.js';
 import { Banner } from '../base/Banner.js';
 import { Button } from '../base/Button.js';
@@ -20,7 +20,7 @@ import { Viewfinder } from './Viewfinder.js';
 export function PhotoSourceChooser({ errorMessage, onPicked }) {
   const navigation = useNavigation();
   const { trip } = useOpenTrip();
-  const { device } = useAdapters();
+  const { device, requestCameraAccess } = useAdapters();
   const isOffline = useIsOffline();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 

@@ -6,13 +6,13 @@ import { waitUntil } from '../../support/waitUntil.js';
 import { fillField, pickValue, pressButton, renderApp } from './renderApp.js';
 
 /** Seeds the trip "Lisbon" with `bookings`, and opens it as its organizer or as its other member. */
-export async function openTrip({ bookings = [], isMember = false, ...tripFields } = {}) {
+export async function openTrip({ bookings = [], isMember = false, adapters, ...tripFields } = {}) {
   const [organizer, member] = await Promise.all(
     ['Ana Example', 'Ben Example'].map((displayName) => seedUser(admin, { displayName })),
   );
   const trip = await seedTrip(admin, { organizer, members: [member], ...tripFields });
   const storedBookings = await seedBookings(admin, trip, bookings);
-  const app = await renderApp({ user: isMember ? member : organizer });
+  const app = await renderApp({ user: isMember ? member : organizer, ...adapters });
   await pressButton(/Lisbon/);
   return { ...app, trip, bookings: storedBookings };
 }
