@@ -10,7 +10,7 @@ function getDayNumber({ startDate, endDate }, date) {
 }
 
 /** Entries stay in UTC order, so a date gets a second header after a date-line crossing. */
-function buildDayRows(entries, { trip, members = [], flightStatusesByBookingId = {} }, today) {
+function buildDayRows(entries, { trip, members, flightStatusesByBookingId = {} }, today) {
   const getTravelerId = getTravelerResolver(members);
   const headerCountsByDate = new Map();
   const rows = [];

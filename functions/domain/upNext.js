@@ -67,7 +67,7 @@ function findStayOnNight(bookings, night) {
   );
 }
 
-function findStepOf(bookings, { flightStatusesByBookingId }, nowMs) {
+function findNextStep(bookings, { flightStatusesByBookingId }, nowMs) {
   const activeBookings = bookings.filter(({ cancelledAt }) => !cancelledAt);
   const { entries } = listTimelineEntries({ bookings: activeBookings, flightStatusesByBookingId });
   const step = selectStep(listOpenSteps(entries, nowMs), nowMs);
@@ -84,8 +84,8 @@ function findStepOf(bookings, { flightStatusesByBookingId }, nowMs) {
 export function findUpNext(view, now, today) {
   const nowMs = Date.parse(now);
   const step =
-    findStepOf(listMemberBookings(view, view.userId), view, nowMs) ??
-    findStepOf(view.bookings, view, nowMs);
+    findNextStep(listMemberBookings(view, view.userId), view, nowMs) ??
+    findNextStep(view.bookings, view, nowMs);
   if (!step) return null;
   const { startDate } = view.trip;
   const isTripNear = Boolean(startDate) && today >= addDays(startDate, -1);

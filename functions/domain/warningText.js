@@ -76,6 +76,10 @@ export function describeWarning({ kind, night, bookingIds }, view, today) {
   };
 }
 
+export function listOpenWarnings(warnings) {
+  return warnings.filter(({ dismissed }) => !dismissed);
+}
+
 export function listMissingNights(warnings) {
   return warnings.filter(({ kind }) => kind === 'missing_night').map(({ night }) => night);
 }

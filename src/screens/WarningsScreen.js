@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { joinFacts } from '../../functions/domain/bookingText.js';
 import { formatCount } from '../../functions/domain/text.js';
+import { listOpenWarnings } from '../../functions/domain/warningText.js';
 import { LoadingState } from '../components/app/LoadingState.js';
 import { Screen, ScrollBody } from '../components/app/Screen.js';
 import { EmptyState } from '../components/base/EmptyState.js';
@@ -36,7 +37,7 @@ function WarningList({ view }) {
       </ScrollBody>
     );
   }
-  const openWarnings = warnings.filter(({ dismissed }) => !dismissed);
+  const openWarnings = listOpenWarnings(warnings);
   const dismissedWarnings = warnings.filter(({ dismissed }) => dismissed);
   return (
     <FlashList
@@ -63,7 +64,7 @@ function WarningList({ view }) {
 export function WarningsScreen() {
   const view = useOpenTrip();
   const isLoaded = view.hasLoaded('bookings');
-  const openCount = isLoaded && getTripWarnings(view).filter(({ dismissed }) => !dismissed).length;
+  const openCount = isLoaded && listOpenWarnings(getTripWarnings(view)).length;
   return (
     <Screen
       title="Warnings"

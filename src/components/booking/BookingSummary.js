@@ -7,7 +7,7 @@ import {
 } from '../../../functions/domain/bookingText.js';
 import { describeBookingStatus } from '../../../functions/domain/flightStatusText.js';
 import { formatDate, formatDuration, formatTimeAgo } from '../../../functions/domain/format.js';
-import { bookingTypeStyles, colors, getTint } from '../../styles/tokens.js';
+import { bookingTypeStyles, colors } from '../../styles/tokens.js';
 import { Card } from '../base/Card.js';
 import { Chip } from '../base/Chip.js';
 import { Column, Divider, Row } from '../base/Layout.js';
@@ -18,6 +18,9 @@ import { FactGrid } from './FactGrid.js';
 import { FlightRoute } from './FlightRoute.js';
 import { cancelledTextStyle } from './ScheduleTime.js';
 import { TrainRoute } from './TrainRoute.js';
+
+// Opaque, because native gradients brighten between a translucent and an opaque colour.
+const SHADES_BY_TYPE = { flight: '#332E1E', hotel: '#1C2838', train: '#122C24', car: '#2A2339' };
 
 function PeriodEnd({ booking, schedule, side }) {
   const endpoint = schedule[side];
@@ -96,7 +99,7 @@ export function BookingSummary({ booking, schedule, now }) {
   const facts = listFacts(booking, schedule);
   const addresses = listAddresses(booking);
   return (
-    <Card gradient={[getTint(color, 0.2), colors.surface]} style={styles.card}>
+    <Card gradient={[SHADES_BY_TYPE[booking.type], colors.surface]} style={styles.card}>
       <Row isSpread gap={6} style={styles.wrapping}>
         {statusChip ? (
           <StatusChip {...statusChip} />

@@ -7,7 +7,7 @@ import { Touchable } from '../base/Touchable.js';
 
 /** An imported booking without a date. It opens the form if the user can edit it. */
 export function ReviewRow({ booking, canEdit, onOpen, onEdit }) {
-  const editableHint = canEdit ? 'No date found · Tap to add it' : 'No date yet';
+  const hint = canEdit ? 'No date found · Tap to add it' : 'No date yet';
   return (
     <Card style={styles.card}>
       <Touchable
@@ -19,7 +19,7 @@ export function ReviewRow({ booking, canEdit, onOpen, onEdit }) {
           icon={bookingTypeStyles[booking.type].icon}
           iconColor={colors.warning}
           title={booking.title}
-          subtitle={booking.cancelledAt ? 'Cancelled · No date found' : editableHint}
+          subtitle={booking.cancelledAt ? 'Cancelled · No date found' : hint}
         />
       </Touchable>
       <IconButton

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { isTransportLeg } from '../../../functions/domain/booking.js';
-import { getDaysBetween } from '../../../functions/domain/time.js';
 import {
   ENDPOINT_NAMES,
   formatService,
@@ -9,6 +8,7 @@ import {
   getStreetAddress,
   joinFacts,
 } from '../../../functions/domain/bookingText.js';
+import { getDaysBetween } from '../../../functions/domain/time.js';
 import { bookingTypeStyles, colors } from '../../styles/tokens.js';
 import { IconTile } from '../base/Icon.js';
 import { Column, Row } from '../base/Layout.js';

@@ -91,10 +91,12 @@ export function TimelineList({ view, now, overview, filter }) {
 
   return (
     <>
-      <Row gap={0} style={styles.toolbar}>
-        <DayStrip days={days} selectedDate={selectedDate} today={today} onSelect={scrollToDate} />
-        {filter}
-      </Row>
+      {(days.length > 0 || filter) && (
+        <Row gap={0} style={styles.toolbar}>
+          <DayStrip days={days} selectedDate={selectedDate} today={today} onSelect={scrollToDate} />
+          {filter}
+        </Row>
+      )}
       <FlashList
         ref={listRef}
         data={rows}

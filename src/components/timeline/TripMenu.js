@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { summarizeWarnings } from '../../../functions/domain/warningText.js';
+import { listOpenWarnings, summarizeWarnings } from '../../../functions/domain/warningText.js';
 import { useDeleteTrip } from '../../hooks/useDeleteTrip.js';
 import { useLeaveTrip } from '../../hooks/useLeaveTrip.js';
 import { getTripWarnings } from '../../stores/tripViews.js';
@@ -17,7 +17,7 @@ export function TripMenu({ view }) {
   const deleteTrip = useDeleteTrip(view);
   const leaveTrip = useLeaveTrip(view);
   const openScreen = (name) => navigation.navigate(name, { tripId: view.trip.id });
-  const openWarnings = getTripWarnings(view).filter(({ dismissed }) => !dismissed);
+  const openWarnings = listOpenWarnings(getTripWarnings(view));
   const warningSummary = openWarnings.length ? summarizeWarnings(openWarnings) : 'Nothing to check';
 
   const actions = [

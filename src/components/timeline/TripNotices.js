@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { summarizeWarnings } from '../../../functions/domain/warningText.js';
+import { listOpenWarnings, summarizeWarnings } from '../../../functions/domain/warningText.js';
 import { getTripWarnings } from '../../stores/tripViews.js';
 import { RefusedEdits } from '../app/RefusedEdits.js';
 import { Banner } from '../base/Banner.js';
@@ -7,7 +7,7 @@ import { Banner } from '../base/Banner.js';
 /** The trip's refused edits, and a banner for its unresolved warnings. */
 export function TripNotices({ view }) {
   const navigation = useNavigation();
-  const openWarnings = getTripWarnings(view).filter(({ dismissed }) => !dismissed);
+  const openWarnings = listOpenWarnings(getTripWarnings(view));
   return (
     <>
       <RefusedEdits mutations={view.mutations} />

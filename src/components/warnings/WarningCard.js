@@ -4,7 +4,11 @@ import { getBookingSchedule } from '../../../functions/domain/bookingSchedule.js
 import { joinFacts } from '../../../functions/domain/bookingText.js';
 import { formatDate, formatDateRange } from '../../../functions/domain/format.js';
 import { formatTravelerName } from '../../../functions/domain/travelers.js';
-import { describeWarning, getMissingNightRun } from '../../../functions/domain/warningText.js';
+import {
+  describeWarning,
+  getMissingNightRun,
+  listOpenWarnings,
+} from '../../../functions/domain/warningText.js';
 import { useFeedback } from '../../hooks/useApp.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useActions } from '../../hooks/useUser.js';
@@ -65,7 +69,7 @@ export function WarningCard({ warning, view, today }) {
   });
 
   function addStay() {
-    const openWarnings = getTripWarnings(view).filter((other) => !other.dismissed);
+    const openWarnings = listOpenWarnings(getTripWarnings(view));
     const initialDetails = getMissingNightRun(openWarnings, night);
     navigation.navigate('BookingForm', { tripId, type: 'hotel', initialDetails });
   }
