@@ -6,12 +6,15 @@ const MEGABYTE = 1024 * KILOBYTE;
 /** Limits on one part of a mail. The limits on a whole mail or photo are in `domain/limits.js`. */
 export const PART_LIMITS = {
   htmlCharacters: 2 * MEGABYTE,
+  htmlTags: 50_000,
   textCharacters: 200_000,
   calendarBytes: 512 * KILOBYTE,
   passBytes: 512 * KILOBYTE,
   passesPerBundle: 20,
   pdfPages: 20,
   bookings: 100,
+  // A booking may have a draft for each traveler and source.
+  drafts: 500,
   timeoutMs: 15_000,
   mailTimeoutMs: 40_000,
   memoryBytes: 512 * MEGABYTE,
@@ -23,7 +26,7 @@ const PREDICATES = {
   'too-many-attachments': `has more than ${MAIL_LIMITS.attachments} attachments, so only the first ${MAIL_LIMITS.attachments} were read.`,
   'nested-too-deeply': `is forwarded more than ${MAIL_LIMITS.depth} levels deep, so it wasn’t read.`,
   'too-many-bookings': `lists more than ${PART_LIMITS.bookings} bookings, so only the first ${PART_LIMITS.bookings} were read.`,
-  'text-too-long': `is longer than ${PART_LIMITS.textCharacters.toLocaleString('en')} characters, so only its beginning was read.`,
+  'text-too-long': `is too long (over ${PART_LIMITS.textCharacters.toLocaleString('en')} characters), so only its beginning was read.`,
   'calendar-too-large': `is larger than ${PART_LIMITS.calendarBytes / KILOBYTE} KB, so it wasn’t read.`,
   'archive-too-large': `unpacks to more than a Wallet pass should (${PART_LIMITS.passBytes / KILOBYTE} KB of text, ${PART_LIMITS.passesPerBundle} passes), so it wasn’t read.`,
   'pdf-encrypted': 'is protected by a password, so it couldn’t be read.',

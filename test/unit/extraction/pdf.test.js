@@ -1,5 +1,5 @@
-import { raw } from '@bwip-js/generic';
-import { degrees } from 'pdf-lib';
+import { degrees, rgb } from 'pdf-lib';
+import sharp from 'sharp';
 import { layoutPositionedText } from '../../../functions/src/extraction/layout/positionedLayout.js';
 import {
   BOARDING_PASS,
@@ -18,11 +18,15 @@ function createImageDrawer(png, size) {
   return async (page, pdf) => page.drawImage(await pdf.embedPng(png), { x: 50, y: 50, ...size });
 }
 
-function drawBarcodeModules(page) {
-  const [{ pixs: modules, pixx: columnCount }] = raw({ bcid: 'azteccode', text: BOARDING_PASS });
-  modules.forEach((isDark, index) => {
-    const [column, row] = [index % columnCount, Math.floor(index / columnCount)];
-    if (isDark) page.drawRectangle({ x: 50 + 2 * column, y: 300 - 2 * row, width: 2, height: 2 });
+async function drawBarcodeModules(page) {
+  const png = await renderBarcode('azteccode', BOARDING_PASS, { scale: 1 });
+  const { data, info } = await sharp(png)
+    .extractChannel(0)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  data.forEach((level, index) => {
+    const [x, y] = [50 + (index % info.width), 300 - Math.floor(index / info.width)];
+    if (level < 128) page.drawRectangle({ x, y, width: 1, height: 1, color: rgb(0, 0, 0) });
   });
 }
 

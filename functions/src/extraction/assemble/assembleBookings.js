@@ -6,9 +6,6 @@ import { groupDrafts } from './groupDrafts.js';
 import { mergeDrafts } from './mergeDrafts.js';
 import { resolveStatedOffsets } from './statedOffsets.js';
 
-// A booking may have a draft for each traveler and source. Grouping is quadratic in their number.
-const MAX_DRAFT_COUNT = 5 * PART_LIMITS.bookings;
-
 /** A ticket or calendar file often leaves the reference and the names to the mail around it. */
 function fillFromFacts(draft, facts, isOnlyType) {
   if (!isOnlyType) return draft;
@@ -79,7 +76,7 @@ export function assembleBookings(readings) {
   const drafts = readings
     .flatMap((reading, partIndex) => reading.drafts.map((draft) => ({ ...draft, partIndex })))
     .filter((draft) => !isEmpty(draft))
-    .slice(0, MAX_DRAFT_COUNT)
+    .slice(0, PART_LIMITS.drafts)
     .map((draft) => resolveStatedOffsets(draft, printedTimes));
   const merged = applyBareCancellations(groupDrafts(drafts).map(mergeDrafts));
   const isOnlyType = merged.every((draft) => draft.type === merged[0].type);

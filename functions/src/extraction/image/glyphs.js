@@ -13,8 +13,11 @@ const MAX_GLYPH_SIZE = 260;
 const MIN_AREA_SHARE = 0.045;
 const MAX_GLYPH_COUNT = 20_000;
 const SURROUND_MARGIN = 2;
-const MIN_CLEAR_SURROUND_SHARE = 0.62;
-const MIN_CLEAR_CONTRAST_SHARE = 0.62;
+// Neighboring letters darken the lowest third of a surround. Above that, paper is nearly uniform.
+const SURROUND_QUANTILES = [
+  { share: 0.38, minContrastShare: 0.62 },
+  { share: 0.6, minContrastShare: 0.82 },
+];
 const TEXT_CONTRAST_RANK = 40;
 
 /** Replaces each tile by `combine` (Math.max or Math.min) of the tiles within `radius`. */
@@ -126,11 +129,14 @@ function measureContrast(glyph, { width, height, pixels }) {
     levels.push(pixels[top * width + x], pixels[bottom * width + x]);
   for (let y = top; y <= bottom; y += 1)
     levels.push(pixels[y * width + left], pixels[y * width + right]);
-  const sortedLevels = Uint8Array.from(levels).sort();
+  const sortedLevels = new Uint8Array(levels).sort();
   const getQuantile = (share) => sortedLevels[Math.floor(levels.length * share)] ?? WHITE;
   const contrast = getQuantile(0.85) - glyph.level;
-  const clearLevel = getQuantile(1 - MIN_CLEAR_SURROUND_SHARE);
-  return clearLevel - glyph.level >= MIN_CLEAR_CONTRAST_SHARE * contrast ? contrast : 0;
+  const isClear = SURROUND_QUANTILES.every(
+    ({ share, minContrastShare }) =>
+      getQuantile(share) - glyph.level >= minContrastShare * contrast,
+  );
+  return isClear ? contrast : 0;
 }
 
 function findDarkGlyphs(image, isLight) {
@@ -150,13 +156,16 @@ function findDarkGlyphs(image, isLight) {
 }
 
 /** Drops the counters of letters such as "O", which appear as marks of the other polarity. */
-function removeCounters(glyphs, oppositeGlyphs) {
+function removeCounters(glyphs, oppositeGlyphs, height) {
+  const oppositeGlyphsByRow = Array.from({ length: height }, () => []);
+  for (const outer of oppositeGlyphs) {
+    for (let y = outer.top + 1; y < outer.bottom; y += 1) oppositeGlyphsByRow[y].push(outer);
+  }
   const isCounterOf = (inner, outer) =>
-    outer.left < inner.left &&
-    outer.right > inner.right &&
-    outer.top < inner.top &&
-    outer.bottom > inner.bottom;
-  return glyphs.filter((glyph) => !oppositeGlyphs.some((outer) => isCounterOf(glyph, outer)));
+    outer.left < inner.left && outer.right > inner.right && outer.bottom > inner.bottom;
+  return glyphs.filter(
+    (glyph) => !oppositeGlyphsByRow[glyph.top].some((outer) => isCounterOf(glyph, outer)),
+  );
 }
 
 /**
@@ -166,7 +175,10 @@ function removeCounters(glyphs, oppositeGlyphs) {
 export function findGlyphs(image) {
   const dark = findDarkGlyphs(image, false);
   const light = findDarkGlyphs(invertImage(image), true);
-  return [...removeCounters(dark, light), ...removeCounters(light, dark)];
+  return [
+    ...removeCounters(dark, light, image.height),
+    ...removeCounters(light, dark, image.height),
+  ];
 }
 
 /** The contrast of the most distinct text, ignoring a few outliers. */

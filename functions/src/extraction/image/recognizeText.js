@@ -15,14 +15,16 @@ const MIN_SHORT_TEXT_CONFIDENCE = 55;
 const MAX_SHORT_TEXT_ASPECT_RATIO = 1.7;
 // A segment with less than this share of the strongest contrast is a gray label or a texture.
 const FAINT_CONTRAST_SHARE = 0.4;
+const MIN_DISTINCT_LETTER_COUNT = 3;
 // In pixels of the preview.
 const TEXT_AREA_MARGIN = 60;
+const SEARCH_MARGIN = 350;
 // Example: "LIS" or "07:45".
 const WORD_LIKE = /[\p{L}\p{N}:]{3}/u;
 // Example: "Gate".
 const LONG_WORD = /[\p{L}\p{N}]{4}/u;
-// Example: "BCN" or "23C", which are text wherever they stand.
-const CODE_LIKE = /[A-Z\d]{3}|\d:\d/;
+// Example: "BCN", "38" or "Seat".
+const VALUE_LIKE = /[A-Z]{3}|\d[\dA-Z:]|\p{L}{4}/u;
 // Example: "| " or " —", read from a border or a rule beside the text.
 const EDGE_NOISE = /^[|_—‘'"„\s]+|[|_—‘'"\s]+$/g;
 
@@ -37,20 +39,22 @@ async function probeConfidence(segments, render) {
   return confidenceSum / PROBE_SEGMENT_COUNT;
 }
 
-function partitionByContrast(segments, textContrast) {
-  const isFaint = (segment) => segment.contrast < FAINT_CONTRAST_SHARE * textContrast;
+/** Distinct segments are surely text. The others may also be texture around the ticket. */
+function partitionSegments(segments, textContrast) {
+  const isDistinct = ({ contrast, letterCount }) =>
+    contrast >= FAINT_CONTRAST_SHARE * textContrast && letterCount >= MIN_DISTINCT_LETTER_COUNT;
   return {
-    strong: segments.filter((segment) => !isFaint(segment)),
-    faint: segments.filter(isFaint),
+    distinct: segments.filter(isDistinct),
+    others: segments.filter((segment) => !isDistinct(segment)),
   };
 }
 
 /** Tries the four directions, most likely first, until one reads well. */
 async function findUprightSegments(findInDirection, angle, render) {
-  let best = { confidence: MIN_CONFIDENCE, segments: { strong: [], faint: [] } };
+  let best = { confidence: MIN_CONFIDENCE, segments: { distinct: [], others: [] } };
   for (const turnCount of QUARTER_TURN_COUNTS) {
     const segments = findInDirection(angle + (turnCount * Math.PI) / 2);
-    const confidence = await probeConfidence(segments.strong, render);
+    const confidence = await probeConfidence(segments.distinct, render);
     if (confidence > best.confidence) best = { confidence, segments };
     if (confidence >= CERTAIN_CONFIDENCE) break;
   }
@@ -71,19 +75,25 @@ async function recognizeSegments(segments, render) {
   return lines;
 }
 
-/** Returns a test for whether a segment lies among the certain lines, and not on the table. */
-function createTextAreaTest(lines) {
-  const area = mergeBounds(
-    lines
-      .filter((line) => line.confidence >= MIN_SHORT_TEXT_CONFIDENCE && LONG_WORD.test(line.text))
-      .map((line) => line.bounds),
+function getTextArea(lines) {
+  const isWordy = ({ confidence, text }) =>
+    confidence >= MIN_SHORT_TEXT_CONFIDENCE && LONG_WORD.test(text);
+  return mergeBounds(lines.filter(isWordy).map((line) => line.bounds));
+}
+
+function isNearArea({ bounds }, area, margin) {
+  return (
+    bounds.right >= area.left - margin &&
+    bounds.left <= area.right + margin &&
+    bounds.bottom >= area.top - margin &&
+    bounds.top <= area.bottom + margin
   );
-  return ({ bounds, text = '' }) =>
-    CODE_LIKE.test(text) ||
-    (bounds.right >= area.left - TEXT_AREA_MARGIN &&
-      bounds.left <= area.right + TEXT_AREA_MARGIN &&
-      bounds.bottom >= area.top - TEXT_AREA_MARGIN &&
-      bounds.top <= area.bottom + TEXT_AREA_MARGIN);
+}
+
+/** Away from the other text, a seat number is kept and what is read into a table top is not. */
+function isPartOfTicket(line, area) {
+  const isCertainValue = line.confidence >= CERTAIN_CONFIDENCE && VALUE_LIKE.test(line.text);
+  return isCertainValue || isNearArea(line, area, TEXT_AREA_MARGIN);
 }
 
 function toTextBox({ text, words, bounds, cropBounds }, getLevelY) {
@@ -101,12 +111,13 @@ export async function recognizeText({ image, preview, glyphs, angle }) {
   const render = (segment) => renderSegment(segment, image, image.width / preview.width);
   const textContrast = getTextContrast(glyphs);
   const findInDirection = (direction) =>
-    partitionByContrast(findSegments(glyphs, preview.width, direction), textContrast);
-  const { strong, faint } = await findUprightSegments(findInDirection, angle, render);
-  const strongLines = await recognizeSegments(strong, render);
-  const isInTextArea = createTextAreaTest(strongLines);
-  const faintLines = await recognizeSegments(faint.filter(isInTextArea), render);
-  const lines = [...strongLines.filter(isInTextArea), ...faintLines];
+    partitionSegments(findSegments(glyphs, preview.width, direction), textContrast);
+  const { distinct, others } = await findUprightSegments(findInDirection, angle, render);
+  const distinctLines = await recognizeSegments(distinct, render);
+  const area = getTextArea(distinctLines);
+  const nearbySegments = others.filter((segment) => isNearArea(segment, area, SEARCH_MARGIN));
+  const otherLines = await recognizeSegments(nearbySegments, render);
+  const lines = [...distinctLines, ...otherLines].filter((line) => isPartOfTicket(line, area));
   const getLevelY = fitLeveler(lines.flatMap((line) => line.baselinePoints));
   return lines.map((line) => toTextBox(line, getLevelY));
 }

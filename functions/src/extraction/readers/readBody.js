@@ -8,7 +8,12 @@ import { readSchemaOrgDrafts } from '../structured/schemaOrg.js';
 import { createReading, joinReadings, readLines, toSupplement } from './textReading.js';
 
 // Example: a picture embedded as "data:image/png;base64,iVBORw0KGgo…".
-const DATA_URL_CONTENT = /;base64,[A-Za-z\d+/=\s]{200,}/g;
+const DATA_URL_CONTENT = /;base64,[A-Za-z\d+/=\r\n]+/g;
+
+/** The number of tags is limited too, because parsing is quadratic in the depth of nesting. */
+function truncateHtml(html) {
+  return html.slice(0, PART_LIMITS.htmlCharacters).split('<', PART_LIMITS.htmlTags).join('<');
+}
 
 function isCertain(draft) {
   return isComplete(draft) && draft.doubtfulFields.length === 0;
@@ -42,7 +47,7 @@ export function readBody({
   context: outerContext,
 }) {
   const compactHtml = fullHtml.replace(DATA_URL_CONTENT, '');
-  const html = compactHtml.slice(0, PART_LIMITS.htmlCharacters);
+  const html = truncateHtml(compactHtml);
   const text = fullText.slice(0, PART_LIMITS.textCharacters);
   const htmlLines = layoutHtml(html);
   const textLines = layoutPlainText(text);

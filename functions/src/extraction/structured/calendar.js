@@ -1,12 +1,12 @@
 // An event gives times but leaves the rest to free text. Its times are therefore written out as
 // labelled lines below that text, and the whole is passed to the free-text reader.
 import { getDaysBetween } from '../../../domain/time.js';
-import { createDraft, isComplete, markDoubtful } from '../draft.js';
+import { createDraft, markDoubtful } from '../draft.js';
 import { layoutPlainText } from '../layout/plainTextLayout.js';
 import { readTextDrafts } from '../text/index.js';
 import { parseLenientJson } from './markupItems.js';
 import { readSchemaOrgDrafts } from './schemaOrg.js';
-import { createLine, findTopic } from './textValues.js';
+import { createLine, findTopic, removeStayPrefix } from './textValues.js';
 
 const PERIOD_LABELS = {
   hotel: { start: 'Check-in', end: 'Check-out', location: 'Address' },
@@ -71,14 +71,15 @@ function readJourney(event, context) {
 
 function readPeriod({ type, event, end }, context) {
   const labels = PERIOD_LABELS[type];
-  const locationLines = event.location ? [createLine(labels.location, event.location)] : [];
-  // The summary is also the subject, and "Stay at Casa Azul" gives a better name when read as one.
-  const findDraft = (momentLines) => {
-    const drafts = [layoutPlainText(event.description), layoutEvent(event)]
-      .flatMap((lines) => readLines([...lines, ...locationLines, ...momentLines], event, context))
-      .filter((draft) => draft.type === type);
-    return drafts.find(isComplete) ?? drafts.at(-1);
-  };
+  const summary = type === 'hotel' ? removeStayPrefix(event.summary) : event.summary;
+  const lines = [
+    ...layoutEvent({ ...event, summary }),
+    ...(event.location ? [createLine(labels.location, event.location)] : []),
+  ];
+  const findDraft = (momentLines) =>
+    readLines([...lines, ...momentLines], { ...event, summary }, context).find(
+      (draft) => draft.type === type,
+    );
   const described = findDraft([]);
   if (described?.start.date && described.end.date) return [toCalendarDraft(described, event)];
 

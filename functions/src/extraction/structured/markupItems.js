@@ -9,12 +9,17 @@ const JSON_LD_HINT = /ld(?:\+|&#\w+;)json/i;
 const MICRODATA_HINT = /itemtype\s*=\s*["']?[^"'\s>]{0,40}Reservation/i;
 // Example: "<!--" or "//<![CDATA[" around the content of a script.
 const SCRIPT_WRAPPER = /<!--|-->|(?:\/\/)?(?:<!\[CDATA\[|\]\]>)/g;
+// Example: 'itemprop="name"'.
+const MICRODATA_PROPERTY = /itemprop/gi;
+// The microdata parser is recursive, and quadratic in the number of properties.
+const MAX_PROPERTY_COUNT = 2000;
 const MAX_ITEM_DEPTH = 8;
+const MAX_REPAIR_LENGTH = 200_000;
 
 /** Parses JSON that a template may have broken with a stray comma or line break. */
 export function parseLenientJson(text) {
   try {
-    return JSON.parse(jsonrepair(text));
+    return JSON.parse(text.length <= MAX_REPAIR_LENGTH ? jsonrepair(text) : text);
   } catch {
     // Text that cannot be repaired holds no data. The visible text is still read.
     return null;
@@ -44,7 +49,8 @@ function toPlainItem(value, depth) {
 }
 
 function listMicrodataItems(html) {
-  if (!MICRODATA_HINT.test(html)) return [];
+  const propertyCount = html.match(MICRODATA_PROPERTY)?.length;
+  if (!MICRODATA_HINT.test(html) || propertyCount > MAX_PROPERTY_COUNT) return [];
   return microdata.toJson(html).items.map((item) => toPlainItem(item, 0));
 }
 

@@ -1,5 +1,6 @@
 // Turns schema.org reservations into drafts. It also reads the older names of Gmail's markup.
 import { createDraft, markDoubtful } from '../draft.js';
+import { PART_LIMITS } from '../problems.js';
 import { readBoardingPass } from './boardingPass.js';
 import { parseIsoMoment } from './isoMoment.js';
 import { getText, getTypeName, isItem, listValues, toText } from './schemaItem.js';
@@ -178,7 +179,7 @@ function listReservations(value, packageCode, depth) {
 
 /** Returns a draft for each flight, lodging, train and rental car reservation in `items`. */
 export function readSchemaOrgDrafts(items, referenceDate) {
-  return listReservations(items, undefined, 0).flatMap((reservation) =>
-    readReservation(reservation, referenceDate),
-  );
+  return listReservations(items, undefined, 0)
+    .slice(0, PART_LIMITS.drafts)
+    .flatMap((reservation) => readReservation(reservation, referenceDate));
 }

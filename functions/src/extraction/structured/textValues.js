@@ -12,11 +12,15 @@ import { listReferences } from '../text/entities/references.js';
 import { listTravelers } from '../text/entities/travelers.js';
 import { createCell, createPage } from '../text/page/createPage.js';
 import { removeForwardHeaders } from '../text/page/forwardHeaders.js';
+import { createListMatcher } from '../text/page/phrases.js';
 import { findBest, listTokens } from '../text/page/spans.js';
 import { countPageTopic } from '../text/page/topics.js';
+import { STAY_NAME_PREFIXES } from '../text/vocabulary/names.js';
 
 // Example: "LIS" in "Lisbon (LIS)", or on its own.
 const AIRPORT_CODE = /^([A-Z]{3})$|\(([A-Z]{3})\)/;
+
+const matchStayPrefixes = createListMatcher(STAY_NAME_PREFIXES);
 
 /** Returns one line with a cell for each text. */
 export function createLine(...texts) {
@@ -48,6 +52,13 @@ export function parseMoment(text, referenceDate) {
 export function formatTravelerName(text) {
   const names = listTravelers(createPage([createLine('Passenger', text)], {}));
   return names.length === 1 ? names[0] : text;
+}
+
+/** "Stay at Casa Azul" → "Casa Azul". */
+export function removeStayPrefix(text) {
+  const cell = createCell(text);
+  const [prefix] = matchStayPrefixes(cell.words);
+  return prefix ? cell.text.slice(prefix.end).trim() || text : text;
 }
 
 /** Returns `{ iata, isDoubtful }` for the code, airport or city in the first text that has one. */
