@@ -72,10 +72,7 @@ function Invite({ inviteToken, navigation }) {
   }
 
   const footer = preview.isMember ? (
-    <>
-      <Banner icon="checkmark-circle" color={colors.success} text="You’re already on this trip" />
-      <Button title="Open trip" onPress={openTrip} />
-    </>
+    <Button title="Open trip" onPress={openTrip} />
   ) : (
     <>
       {joinError && (
@@ -89,7 +86,7 @@ function Invite({ inviteToken, navigation }) {
     </>
   );
   return (
-    <Screen title="You’re invited" footer={footer}>
+    <Screen title={preview.isMember ? 'Invite' : 'You’re invited'} footer={footer}>
       <FadeIn>
         <ScrollBody>
           <InvitePreview preview={preview} />

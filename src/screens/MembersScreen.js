@@ -13,7 +13,7 @@ import { useOpenTrip } from '../hooks/useOpenTrip.js';
 import { spacing } from '../styles/tokens.js';
 
 function describeRole({ isOrganizer, members }) {
-  if (!isOrganizer) return 'Want to bring someone? Ask the organizer for the invite link.';
+  if (!isOrganizer) return 'Only the organizer can invite people.';
   if (members.length === 1) return 'It’s just you so far. Traveling solo works too.';
   return 'You organize this trip, so you can’t leave it. To end it for everyone, delete it from the Timeline’s menu.';
 }
@@ -30,7 +30,7 @@ function MemberList({ view }) {
       ListHeaderComponent={
         <Column style={styles.header}>
           {isOrganizer && <InviteCard view={view} />}
-          <SectionLabel>On this trip</SectionLabel>
+          <SectionLabel>{formatCount(members.length, 'member')}</SectionLabel>
         </Column>
       }
       ListFooterComponent={
@@ -49,7 +49,7 @@ export function MembersScreen() {
   return (
     <Screen
       title="Members"
-      subtitle={`${trip.name} · ${formatCount(trip.memberCount, 'member')}`}
+      subtitle={trip.name}
       footer={
         !isOrganizer && (
           <Button variant="danger" icon="exit-outline" title="Leave trip" onPress={leaveTrip} />

@@ -76,7 +76,7 @@ function InviteActions({ trip, inviteToken }) {
 function describeInvite({ trip, inviteToken }) {
   if (!inviteToken) return 'Your invite link will be here once this trip has synced.';
   if (trip.memberCount >= TRIP_LIMITS.members) return getErrorMessage({ code: 'trip-full' });
-  return 'Anyone with the link can join and see every booking.';
+  return 'Anyone who has the link can join this trip and see all of its bookings.';
 }
 
 /** The organizer's ways to hand out, and to withdraw, the invite link of `view`. */

@@ -4,6 +4,7 @@ import { formatCount } from '../../../functions/domain/text.js';
 import { colors } from '../../styles/tokens.js';
 import { getDeviceDate } from '../../utils/clock.js';
 import { Avatar } from '../base/Avatar.js';
+import { Banner } from '../base/Banner.js';
 import { Card } from '../base/Card.js';
 import { Chip } from '../base/Chip.js';
 import { Column, Row, SectionLabel } from '../base/Layout.js';
@@ -38,7 +39,9 @@ export function InvitePreview({ preview }) {
         title={organizerName}
         subtitle="Organizer"
       />
-      {!isMember && (
+      {isMember ? (
+        <Banner icon="checkmark-circle" color={colors.success} text="You’re already on this trip" />
+      ) : (
         <>
           <SectionLabel>When you join</SectionLabel>
           <Card style={styles.features}>

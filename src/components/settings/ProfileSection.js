@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
-  email: { maxWidth: '100%' },
+  email: { maxWidth: '100%', marginTop: 2 },
 });

@@ -22,6 +22,7 @@ const LICENSES = {
   mit: { name: 'MIT License', url: 'https://opensource.org/license/mit' },
   isc: { name: 'ISC License', url: 'https://opensource.org/license/isc-license-txt' },
   apache: { name: 'Apache License 2.0', url: 'https://www.apache.org/licenses/LICENSE-2.0' },
+  unicode: { name: 'Unicode License', url: 'https://www.unicode.org/license.txt' },
   publicDomain: { name: 'Public domain' },
 };
 
@@ -83,8 +84,9 @@ export const DATA_SOURCE_GROUPS = [
     note: 'Our station table drawn from Trainline’s is offered under the ODbL too.',
   },
   {
-    title: 'Borders and time zones',
+    title: 'Countries and time zones',
     sources: [
+      { publisher: 'Unicode CLDR', attribution: '© Unicode, Inc.', license: LICENSES.unicode },
       { publisher: 'country-coder', license: LICENSES.isc },
       { publisher: 'IANA Time Zone Database', license: LICENSES.publicDomain },
       { publisher: 'tz-lookup', license: LICENSES.cc0 },
