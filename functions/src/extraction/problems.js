@@ -18,6 +18,7 @@ export const PART_LIMITS = {
   timeoutMs: 15_000,
   mailTimeoutMs: 40_000,
   memoryBytes: 512 * MEGABYTE,
+  processBytes: 1400 * MEGABYTE,
 };
 
 // Each completes a sentence that begins with the name of the part.

@@ -141,6 +141,14 @@ describe('merging', () => {
     ]);
   });
 
+  test('a cancellation that the markup contradicts needs review', () => {
+    const bookings = assembleDrafts(
+      createFlight({ source: 'markup' }),
+      createFlight({ isCancelled: true }),
+    );
+    expect(bookings).toMatchObject([{ isCancelled: true, reviewState: 'needs_review' }]);
+  });
+
   test('a cancellation without details cancels each leg with its code', () => {
     const confirmationCode = 'K7QX2M';
     const bookings = assembleDrafts(

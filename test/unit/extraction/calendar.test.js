@@ -34,6 +34,31 @@ describe('calendar events', () => {
     expect(bookings.map(formatSchedule)).toEqual(['2027-05-02 21:00 → 2027-05-03 08:30']);
   });
 
+  test('a described departure keeps its local date when UTC is a day ahead', async () => {
+    const description =
+      'DESCRIPTION:Flight ZZ218\\nDeparts Boston (BOS) 21:00\\nArrives Lisbon (LIS) 08:30';
+    const bookings = await readEvents(['SUMMARY:Trip', description, 'DTSTART:20270503T010000Z']);
+    expect(bookings.map(formatSchedule)).toEqual(['2027-05-02 21:00 → 2027-05-03 08:30']);
+  });
+
+  test('the location of an event is the origin of its flight', async () => {
+    const bookings = await readEvents([
+      'SUMMARY:Flight to Lisbon (ZZ 218)',
+      'LOCATION:Boston BOS',
+      'DTSTART:20270503T010000Z',
+    ]);
+    expect(bookings).toMatchObject([{ title: 'ZZ 218 · BOS → LIS' }]);
+  });
+
+  test.each([
+    ['trailing spaces', (text) => text.replaceAll('\n', '  \n')],
+    ['CR line endings', (text) => text.replaceAll('\n', '\r')],
+    ['an unescaped line break', (text) => text.replace('\\nPassenger: ', '\nPassenger name: ')],
+  ])('a file with %s reads like a clean one', async (_, damageText) => {
+    const content = readFixture('flight-event.ics');
+    expect(await extractFile(damageText(content.toString()))).toEqual(await extractFile(content));
+  });
+
   test('a cancelled event is a cancellation', async () => {
     const bookings = await readEvents([
       FLIGHT_SUMMARY,

@@ -130,6 +130,10 @@ export function mergeDrafts(drafts) {
       ? mergeLists(drafts, (draft) => draft.details.seats, Object.is)
       : choose(field, (draft) => draft.details[field]);
   const travelers = mergeTravelers(drafts);
+  const isCancelled = drafts.some((draft) => draft.isCancelled && !draft.isSupplement);
+  if (isCancelled && drafts.some((draft) => draft.source === 'markup' && !draft.isCancelled)) {
+    doubtfulFields.push('confirmationCode');
+  }
   return createDraft(type, {
     source,
     confirmationCode: choose('confirmationCode', (draft) => draft.confirmationCode),
@@ -140,7 +144,7 @@ export function mergeDrafts(drafts) {
     ),
     travelers,
     barcodes: mergeBarcodes(drafts, travelers),
-    isCancelled: drafts.some((draft) => draft.isCancelled && !draft.isSupplement),
+    isCancelled,
     locationHints: drafts.flatMap((draft) => draft.locationHints),
     doubtfulFields,
   });

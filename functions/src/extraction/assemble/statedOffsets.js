@@ -6,13 +6,19 @@ import { isPlausibleFlight } from '../plausibility.js';
 import { findLocationTimeZones } from './timeZones.js';
 
 const ENDS = ['start', 'end'];
+// A time that is also printed scores 1, so a plausible duration outweighs one of them but not both.
+const PLAUSIBILITY_SCORE = 1.5;
 
-function hasOffset({ date, time, utcOffsetMinutes }) {
-  return Number.isFinite(utcOffsetMinutes) && isValidDate(date) && isValidTime(time);
+function isValidMoment({ date, time }) {
+  return isValidDate(date) && isValidTime(time);
+}
+
+function hasOffset(moment) {
+  return Number.isFinite(moment.utcOffsetMinutes) && isValidMoment(moment);
 }
 
 /** Returns the local moment that `moment` denotes, or null if that is the same as its wall clock. */
-function convertMoment(moment, timeZone) {
+export function convertMoment(moment, timeZone) {
   if (!hasOffset(moment) || !timeZone) return null;
   const instant = addMinutes(`${moment.date}T${moment.time}:00Z`, -moment.utcOffsetMinutes);
   const isLocalOffset = getUtcOffsetMinutes(instant, timeZone) === moment.utcOffsetMinutes;
@@ -21,12 +27,12 @@ function convertMoment(moment, timeZone) {
 
 function scoreReading(draft, printedTimes) {
   const { type, details, start, end } = draft;
-  const isCheckable =
-    type === 'flight' &&
-    hasOffset({ ...start, utcOffsetMinutes: 0 }) &&
-    hasOffset({ ...end, utcOffsetMinutes: 0 });
+  const isCheckable = type === 'flight' && isValidMoment(start) && isValidMoment(end);
   const isPlausible = isCheckable && isPlausibleFlight({ ...details, start, end });
-  return ENDS.filter((key) => printedTimes.has(draft[key].time)).length + (isPlausible ? 1.5 : 0);
+  return (
+    ENDS.filter((key) => printedTimes.has(draft[key].time)).length +
+    (isPlausible ? PLAUSIBILITY_SCORE : 0)
+  );
 }
 
 /** Without evidence, calendars follow the standard, and other sources only for a UTC journey. */

@@ -39,10 +39,14 @@ async function probeConfidence(segments, render) {
   return confidenceSum / PROBE_SEGMENT_COUNT;
 }
 
+function isFaint({ contrast }, textContrast) {
+  return contrast < FAINT_CONTRAST_SHARE * textContrast;
+}
+
 /** Distinct segments are surely text. The others may also be texture around the ticket. */
 function partitionSegments(segments, textContrast) {
-  const isDistinct = ({ contrast, letterCount }) =>
-    contrast >= FAINT_CONTRAST_SHARE * textContrast && letterCount >= MIN_DISTINCT_LETTER_COUNT;
+  const isDistinct = (segment) =>
+    !isFaint(segment, textContrast) && segment.letterCount >= MIN_DISTINCT_LETTER_COUNT;
   return {
     distinct: segments.filter(isDistinct),
     others: segments.filter((segment) => !isDistinct(segment)),
@@ -115,9 +119,18 @@ export async function recognizeText({ image, preview, glyphs, angle }) {
   const { distinct, others } = await findUprightSegments(findInDirection, angle, render);
   const distinctLines = await recognizeSegments(distinct, render);
   const area = getTextArea(distinctLines);
-  const nearbySegments = others.filter((segment) => isNearArea(segment, area, SEARCH_MARGIN));
-  const otherLines = await recognizeSegments(nearbySegments, render);
-  const lines = [...distinctLines, ...otherLines].filter((line) => isPartOfTicket(line, area));
+  const shortSegments = others.filter(
+    (segment) => !isFaint(segment, textContrast) && isNearArea(segment, area, SEARCH_MARGIN),
+  );
+  const strongLines = [
+    ...distinctLines,
+    ...(await recognizeSegments(shortSegments, render)),
+  ].filter((line) => isPartOfTicket(line, area));
+  const fullArea = mergeBounds(strongLines.map((line) => line.bounds));
+  const faintSegments = others.filter(
+    (segment) => isFaint(segment, textContrast) && isNearArea(segment, fullArea, TEXT_AREA_MARGIN),
+  );
+  const lines = [...strongLines, ...(await recognizeSegments(faintSegments, render))];
   const getLevelY = fitLeveler(lines.flatMap((line) => line.baselinePoints));
   return lines.map((line) => toTextBox(line, getLevelY));
 }

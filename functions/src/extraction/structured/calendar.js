@@ -1,6 +1,8 @@
 // An event gives times but leaves the rest to free text. Its times are therefore written out as
 // labelled lines below that text, and the whole is passed to the free-text reader.
 import { getDaysBetween } from '../../../domain/time.js';
+import { convertMoment } from '../assemble/statedOffsets.js';
+import { findLocationTimeZones } from '../assemble/timeZones.js';
 import { createDraft, markDoubtful } from '../draft.js';
 import { layoutPlainText } from '../layout/plainTextLayout.js';
 import { readTextDrafts } from '../text/index.js';
@@ -35,15 +37,22 @@ function hasRoute({ details }) {
   return (details.fromIata && details.toIata) || (details.fromStation && details.toStation);
 }
 
+function readTimetable(event, date, context) {
+  const lines = [createLine('Date', date), ...layoutPlainText(event.description)];
+  return readLines(lines, event, context).filter((draft) => hasRoute(draft) && draft.start.time);
+}
+
 /** A description with its own timetable is more exact than an event that spans all its legs. */
 function readDescribedLegs(event, context) {
-  const lines = [createLine('Date', event.start.date), ...layoutPlainText(event.description)];
-  return readLines(lines, event, context)
-    .filter((draft) => hasRoute(draft) && draft.start.time)
-    .map((draft, index, legs) => {
-      const isWholeEvent = legs.length === 1 && !draft.end.time && event.end.time;
-      return toCalendarDraft(draft, event, isWholeEvent ? { end: event.end } : {});
-    });
+  const firstReading = readTimetable(event, event.start.date, context);
+  if (firstReading.length === 0) return [];
+  // The event's date may be a UTC date, and the origin's zone is known only after a first reading.
+  const localStart = convertMoment(event.start, findLocationTimeZones(firstReading[0]).start);
+  const legs = localStart ? readTimetable(event, localStart.date, context) : firstReading;
+  return legs.map((draft) => {
+    const isWholeEvent = legs.length === 1 && !draft.end.time && event.end.time;
+    return toCalendarDraft(draft, event, isWholeEvent ? { end: event.end } : {});
+  });
 }
 
 function readEventAsLeg(event, context) {
@@ -54,13 +63,12 @@ function readEventAsLeg(event, context) {
   const locationLines = layoutPlainText(event.location);
   // The arrival comes last, because a UTC time would mislead the choice of airport by flight time.
   const arrivalLines = end.time ? [createLine('Arrival', formatMoment(end))] : [];
-  const draft = [
+  const drafts = [
     [...summaryLines, ...descriptionLines],
     [...summaryLines, ...locationLines, ...descriptionLines],
     [...summaryLines, ...arrivalLines, ...descriptionLines],
-  ]
-    .flatMap((lines) => readLines(lines, event, context))
-    .find(hasRoute);
+  ].flatMap((lines) => readLines(lines, event, context));
+  const draft = drafts.find(hasRoute) ?? drafts.find(({ details }) => details.flightNumber);
   return draft ? [toCalendarDraft(draft, event, { start, end: end.time ? end : {} })] : [];
 }
 
@@ -115,10 +123,8 @@ export function readCalendarDrafts(events, context) {
   const periodEvents = { hotel: [], car: [] };
   for (const event of events) {
     const embedded = readSchemaOrgDrafts(parseLenientJson(event.structuredData), event.start.date);
-    const topic = findTopic(layoutEvent(event));
-    const found =
-      embedded.length > 0 || periodEvents[topic] ? embedded : readJourney(event, context);
-    if (found.length === 0) periodEvents[topic]?.push(event);
+    const found = embedded.length > 0 ? embedded : readJourney(event, context);
+    if (found.length === 0) periodEvents[findTopic(layoutEvent(event))]?.push(event);
     drafts.push(...found);
   }
   const periods = Object.entries(periodEvents).flatMap(([type, list]) => listPeriods(type, list));

@@ -4,9 +4,23 @@ import { isValidDate } from '../draft.js';
 import { ExtractionError, PART_LIMITS } from '../problems.js';
 import { parseIsoMoment } from './isoMoment.js';
 
-// A line that is neither a property nor folded, which the parser refuses.
-// Example: the second line of a description whose line break was not escaped.
-const UNFOLDED_LINE_BREAK = /\r?\n(?![ \t]|[A-Za-z-]+[;:]|\r?\n|$)/g;
+// Example: "\r\n".
+const LINE_BREAK = /\r\n?|\n/;
+// Example: "DTSTART;" or "SUMMARY:".
+const PROPERTY_START = /^[A-Za-z-]+[;:]/;
+// Example: " ", which continues the line before.
+const FOLD = /^[ \t]/;
+
+/** Unfolds lines, and mends what the parser refuses: trailing spaces and unescaped line breaks. */
+function normalizeLines(text) {
+  const lines = [];
+  for (const line of text.trim().split(LINE_BREAK)) {
+    if (lines.length === 0 || PROPERTY_START.test(line)) lines.push(line);
+    else if (FOLD.test(line)) lines[lines.length - 1] += line.slice(1);
+    else if (line) lines[lines.length - 1] += `\\n${line}`;
+  }
+  return lines.map((line) => line.trimEnd()).join('\r\n');
+}
 
 function getOffsetMinutes(time, { date, time: wallClockTime }, timeZone) {
   if (timeZone) return getUtcOffsetMinutes(toInstant(date, wallClockTime, timeZone), timeZone);
@@ -49,7 +63,7 @@ function toEvent(component) {
 /** Parses an iCalendar file into its events, with `start` and `end` as moments. */
 export function listCalendarEvents(content) {
   if (content.length > PART_LIMITS.calendarBytes) throw new ExtractionError('calendar-too-large');
-  const text = new TextDecoder().decode(content).trim().replace(UNFOLDED_LINE_BREAK, '\\n');
+  const text = normalizeLines(new TextDecoder().decode(content));
   try {
     const parsed = ICAL.parse(text);
     // The parser returns a list only for a file with several calendars.

@@ -11,7 +11,11 @@ const MEMORY_POLL_INTERVAL_MS = 50;
 /** Polls the process, because a thread's `resourceLimits` do not cover decompression buffers. */
 function watchResources(timeoutMs) {
   const controller = new AbortController();
-  const maxRssBytes = process.memoryUsage.rss() + PART_LIMITS.memoryBytes;
+  // Concurrent tasks add to the same figure, so growth counts only once the process is large.
+  const maxRssBytes = Math.max(
+    PART_LIMITS.processBytes,
+    process.memoryUsage.rss() + PART_LIMITS.memoryBytes,
+  );
   const deadlineMs = performance.now() + timeoutMs;
   const interval = setInterval(() => {
     if (process.memoryUsage.rss() > maxRssBytes || performance.now() > deadlineMs) {
