@@ -23,7 +23,9 @@ function chooseServiceReference(references, booking, bookings) {
     findBest(bookings, ({ range }) => -getLineDistance(reference, range));
   const own = references.filter((reference) => findOwner(reference) === booking);
   const ofSameType = references.filter((reference) => findOwner(reference).type === booking.type);
-  const candidates = [own, ofSameType, references].find((list) => list.length > 0);
+  const candidates = own.length > 0 ? own : ofSameType;
+  // The first reference of an itinerary is the agency's, which covers every service.
+  if (candidates.length === 0) return references[0];
   return findBest(
     candidates.toReversed(),
     (reference) => reference.weight - getLineDistance(reference, booking.range) / 100,

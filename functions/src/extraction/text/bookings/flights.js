@@ -1,17 +1,24 @@
 import { getAirlineOfFlight } from '../../../../domain/airlines.js';
-import { isPlausibleFlight } from '../../plausibility.js';
-import { findAirport, hasClearFavorite, sortByProminence } from '../entities/airportIndex.js';
 import { listAirportMentions } from '../entities/airportMentions.js';
 import { listBaggageAllowances } from '../entities/baggage.js';
+import { FLIGHT_WEIGHTS } from '../entities/flightNumbers.js';
 import { listAircraftSeats } from '../entities/seats.js';
+import { TRAIN_WEIGHTS } from '../entities/trainNumbers.js';
 import { findLegs } from '../legs/findLegs.js';
 import { getSpanText, listFragments, listTokens } from '../page/spans.js';
 import { countPageTopic, listNearbyCells } from '../page/topics.js';
 import { listDoubtfulFields } from './doubts.js';
-import { distributeValues, findOwnerIndex, findServiceNumber, isAbout } from './legDetails.js';
+import { chooseAirports, listPlausibleRoutes } from './flightRoutes.js';
+import {
+  distributeValues,
+  findCarrierField,
+  findOwnerIndex,
+  findServiceNumber,
+  isAbout,
+} from './legDetails.js';
 
-const MAX_CANDIDATE_COUNT = 4;
-const MIN_CERTAIN_PLACE_WEIGHT = 1;
+// Added to the topic score of a leg, for evidence that only a flight has.
+const TOPIC_BONUSES = { number: 6, airportCodes: 8 };
 // Example: "Skylark Air" or "Air Azul".
 const AIRLINE_NAME = /^(?:air [a-z]+|[a-z]+(?: [a-z]+)? (?:air|airlines?|airways))$/i;
 
@@ -21,25 +28,25 @@ function mergePlace(first, second) {
   return { candidates, isCode: first.isCode || second.isCode };
 }
 
-function getCurrentCode(iata) {
-  return findAirport(iata).successor ?? iata;
+function isFlight(page, leg) {
+  const { origin, destination, number } = leg;
+  const flightCount = countPageTopic(page, 'flight');
+  // A hotel or a rental desk often notes the flight on which its customer arrives.
+  const isSideNote = ['hotel', 'car'].some((topic) => countPageTopic(page, topic) > flightCount);
+  if (leg.isLenient && isSideNote) return false;
+  if (!origin || !destination)
+    return number?.weight >= FLIGHT_WEIGHTS.named && isAbout(page, leg, 'flight');
+
+  const hasCodes = origin.isCode && destination.isCode;
+  if (!number) return Boolean(leg.arrival || hasCodes) && isAbout(page, leg, 'flight');
+  const isTrainNumberToo = number.source.train?.weight === TRAIN_WEIGHTS.certain;
+  const bonus =
+    (isTrainNumberToo ? 0 : TOPIC_BONUSES.number * number.weight) +
+    (hasCodes ? TOPIC_BONUSES.airportCodes : 0);
+  return isAbout(page, leg, 'flight', bonus);
 }
 
-/** Returns the `{ fromIata, toIata }` pairs that fit the flight time, the likeliest first. */
-function listPlausibleRoutes(origins, destinations, start, end) {
-  const listLikeliest = (codes) => sortByProminence(codes).slice(0, MAX_CANDIDATE_COUNT);
-  return listLikeliest(origins)
-    .flatMap((fromIata) => listLikeliest(destinations).map((toIata) => ({ fromIata, toIata })))
-    .filter(({ fromIata, toIata }) =>
-      isPlausibleFlight({
-        fromIata: getCurrentCode(fromIata),
-        toIata: getCurrentCode(toIata),
-        start,
-        end,
-      }),
-    );
-}
-
+/** The mode for `findLegs`. It also collects the page's airport `mentions`. */
 function createFlightMode(page) {
   const scoresByKey = new Map();
   const mentions = [];
@@ -67,49 +74,15 @@ function createFlightMode(page) {
   };
 }
 
-/** "London" means Heathrow when that is the only London airport that the page names. */
-function narrowCandidates(place, mentions) {
-  if (!place) return [];
-  const named = place.candidates.filter((iata) =>
-    mentions.some(({ candidates }) => candidates.length === 1 && candidates[0] === iata),
-  );
-  return named.length > 0 ? named : place.candidates;
-}
-
-function chooseAirports(leg, mentions) {
-  const [origins, destinations] = ['origin', 'destination'].map((end) =>
-    narrowCandidates(leg[end], mentions),
-  );
-  const routes = listPlausibleRoutes(origins, destinations, leg.start, leg.end);
-  const choose = (field, codes) => {
-    const remaining = routes.length > 0 ? routes.map((route) => route[field]) : codes;
-    const isCertain = hasClearFavorite(remaining) && leg.weight >= MIN_CERTAIN_PLACE_WEIGHT;
-    return {
-      iata: routes[0]?.[field] ?? sortByProminence(codes)[0],
-      isDoubtful: !isCertain || leg.isDoubtful,
-    };
-  };
-  return { from: choose('fromIata', origins), to: choose('toIata', destinations) };
-}
-
-function isFlight(page, leg) {
-  const hasCodes = leg.origin?.isCode && leg.destination?.isCode;
-  const hasRoute = leg.origin && leg.destination;
-  const hasOwnNumber = leg.number && leg.number.source.train?.weight !== 1;
-  if (!hasRoute && !(leg.number?.weight >= 0.8 && countPageTopic(page, 'flight') > 0)) return false;
-  if (!leg.number && !(leg.arrival || hasCodes)) return false;
-  const bonus = (hasOwnNumber ? 6 * leg.number.weight : 0) + (hasCodes && leg.number ? 8 : 0);
-  return isAbout(page, leg, 'flight', hasRoute ? bonus : 0);
-}
-
-/** The airline table has each code's present holder, so a name printed beside the leg wins. */
+/** The airline table has each code's present holder, so a different printed name wins. */
 function findAirlineName(page, leg, flightNumber) {
+  const labelledName = findCarrierField(page, leg);
+  if (labelledName) return labelledName;
   const listedName = flightNumber && getAirlineOfFlight(flightNumber)?.name;
   const listedWord = listedName?.split(' ')[0].toLowerCase();
-  const isListedNamePrinted = [page.sender, ...page.cells].some(({ folded }) =>
-    folded.includes(listedWord),
-  );
-  if (isListedNamePrinted) return listedName;
+  const isPrinted =
+    listedName && [page.sender, ...page.cells].some(({ folded }) => folded.includes(listedWord));
+  if (isPrinted) return listedName;
   const names = [...listNearbyCells(page, leg.range), page.sender]
     .flatMap(listFragments)
     .map(getSpanText);
@@ -126,30 +99,30 @@ export function readFlights(page, usedTokens) {
 
   const seatsByLeg = distributeValues(legs, listAircraftSeats(page));
   const allowances = listBaggageAllowances(page);
+  const allowanceOwners = allowances.map((span) => findOwnerIndex(legs, span));
   return legs.map((leg, index) => {
     const number = findServiceNumber(page, legs, leg, 'flight');
-    const { from, to } = chooseAirports(leg, mode.mentions);
-    const allowance =
-      allowances.find((span) => findOwnerIndex(legs, span) === index) ?? allowances[0];
+    const [origin, destination] = chooseAirports(leg, mode.mentions);
+    const allowance = allowances[allowanceOwners.indexOf(index)] ?? allowances[0];
     return {
       type: 'flight',
       range: leg.range,
       tokens: leg.copies.flatMap((copy) => copy.tokens),
-      start: { ...leg.start, timeZone: findAirport(from.iata)?.timeZone },
-      end: { ...leg.end, timeZone: findAirport(to.iata)?.timeZone },
+      start: { ...leg.start, timeZone: origin.timeZone },
+      end: { ...leg.end, timeZone: destination.timeZone },
       details: {
         airline: findAirlineName(page, leg, number?.value),
         flightNumber: number?.value,
-        fromIata: from.iata,
-        toIata: to.iata,
+        fromIata: origin.iata,
+        toIata: destination.iata,
         seats: seatsByLeg[index],
         baggage: allowance?.value,
       },
       doubtfulFields: listDoubtfulFields({
         startAt: leg.isDateDoubtful,
-        fromIata: from.isDoubtful,
-        toIata: to.isDoubtful,
-        flightNumber: number?.weight < 0.6,
+        fromIata: origin.isDoubtful,
+        toIata: destination.isDoubtful,
+        flightNumber: number?.weight <= FLIGHT_WEIGHTS.loose || leg.hasRivalNumber,
       }),
     };
   });

@@ -1,15 +1,22 @@
 // What flights and trains share once their legs are found.
-import { findKind } from '../page/labels.js';
-import { listTokens } from '../page/spans.js';
-import { getLineDistance, getTopicScore } from '../page/topics.js';
+import { isProperName } from '../entities/properNames.js';
+import { findKind, listFieldValues } from '../page/labels.js';
+import { getSpanText, listTokens } from '../page/spans.js';
+import { getLineDistance, getLineRange, getTopicScore, listNearbyCells } from '../page/topics.js';
 
 const TRANSPORT_TOPICS = ['flight', 'train', 'car', 'unsupported'];
+const CARRIER_LABEL_KINDS = ['carrier', 'name', 'filler'];
+const MAX_CARRIER_WORD_COUNT = 5;
+const MAX_VALUE_COUNT = 200;
 const MIN_LONE_NUMBER_WEIGHT = 0.8;
 
 /** True when the text around `leg` is more about `type` than about any other kind of booking. */
 export function isAbout(page, leg, type, bonus = 0) {
   const score = getTopicScore(page, leg.range, type) + bonus;
-  const rivalTopics = TRANSPORT_TOPICS.filter((topic) => topic !== type);
+  const isFragment = leg.isLenient || (!leg.number && leg.departure.cell.isProse);
+  const rivalTopics = [...TRANSPORT_TOPICS, ...(isFragment ? ['hotel'] : [])].filter(
+    (topic) => topic !== type,
+  );
   return score > 0 && rivalTopics.every((topic) => getTopicScore(page, leg.range, topic) <= score);
 }
 
@@ -20,6 +27,19 @@ export function findServiceNumber(page, legs, leg, type) {
     .map((token) => token[type])
     .filter((number) => number?.weight >= MIN_LONE_NUMBER_WEIGHT);
   return numbers.every(({ value }) => value === numbers[0].value) ? numbers[0] : undefined;
+}
+
+/** Returns the value of the field "Airline" or "Operator" beside `leg`. */
+export function findCarrierField(page, leg) {
+  const isCarrierLabel = (kinds) =>
+    kinds.includes('carrier') && kinds.every((kind) => CARRIER_LABEL_KINDS.includes(kind));
+  const cells = listNearbyCells(page, leg.range, 0).concat(
+    page.lines[leg.range.lastLine + 1]?.cells ?? [],
+  );
+  const span = listFieldValues(cells, isCarrierLabel).find(
+    (value) => value.cell.tokens.length === 0 && isProperName(value, MAX_CARRIER_WORD_COUNT),
+  );
+  return span && getSpanText(span);
 }
 
 function findOnlyIndex(legs, isMatch) {
@@ -52,26 +72,6 @@ function findIndexByDirection(legs, { cell, start }) {
   return direction ? ['outbound', 'return'].indexOf(direction) : undefined;
 }
 
-/** Reads a value under one of several legs that stand side by side. */
-function findIndexByColumn(legs, { cell }) {
-  const isSideBySide = legs.length > 1 && legs.at(-1).range.firstLine < legs[0].range.lastLine - 1;
-  if (!isSideBySide || cell.line.cells.length < legs.length) return undefined;
-  return Math.floor((cell.line.cells.indexOf(cell) * legs.length) / cell.line.cells.length);
-}
-
-function findIndexByPosition(legs, span) {
-  const { cell } = span;
-  const columnIndex = findIndexByColumn(legs, span);
-  if (columnIndex !== undefined) return columnIndex;
-  const startsAbove = legs.map((leg) =>
-    Math.max(
-      ...leg.copies.map(({ range }) => (range.firstLine <= cell.line.index ? range.firstLine : -1)),
-    ),
-  );
-  const lastStart = Math.max(...startsAbove);
-  return lastStart < 0 ? 0 : startsAbove.lastIndexOf(lastStart);
-}
-
 function findNamedIndex(legs, span) {
   return (
     findIndexByNumber(legs, span) ??
@@ -80,34 +80,49 @@ function findNamedIndex(legs, span) {
   );
 }
 
-/** Returns the index of the leg that the row of `span` names, or else of the last leg above it. */
-export function findOwnerIndex(legs, span) {
-  return findNamedIndex(legs, span) ?? findIndexByPosition(legs, span);
+/** Reads a value under one of several legs that stand side by side. */
+function findIndexByColumn(legs, { cell }) {
+  const { cells } = cell.line;
+  const isSideBySide = legs.length > 1 && legs.at(-1).range.firstLine < legs[0].range.lastLine - 1;
+  if (!isSideBySide || cells.length < legs.length) return undefined;
+  return Math.floor((cells.indexOf(cell) * legs.length) / cells.length);
 }
 
-/**
- * Returns the distinct values of `spans` for each of `legs`. Where the legs have no values of
- * their own, a row that holds one value for each leg is dealt out in order.
- */
+/** Returns the last leg that starts at or above `span`, or else the first. */
+function findIndexByLine(legs, { cell }) {
+  const getFirstLine = ({ number, departure, startDate }) =>
+    getLineRange([number, departure, startDate].filter(Boolean)).firstLine;
+  const startsAbove = legs.map(({ copies }) =>
+    Math.max(-1, ...copies.map(getFirstLine).filter((index) => index <= cell.line.index)),
+  );
+  const lastStart = Math.max(...startsAbove);
+  return lastStart < 0 ? 0 : startsAbove.lastIndexOf(lastStart);
+}
+
+/** Returns the index of the leg that the value at `span` belongs to. */
+export function findOwnerIndex(legs, span) {
+  return findNamedIndex(legs, span) ?? findIndexByColumn(legs, span) ?? findIndexByLine(legs, span);
+}
+
+/** Reads a row below the itinerary that holds one value for each leg, in their order. */
+function findIndexInRow(legs, spans, span) {
+  const { range } = legs.at(-1);
+  const rowSpans = spans.filter(({ cell }) => cell.line === span.cell.line);
+  const isInColumns = rowSpans.some(({ cell }) => cell !== span.cell);
+  const isList = getLineDistance(span, range) > 2 && findNamedIndex(legs, span) === undefined;
+  const isBelowAll = spans.every(({ cell }) => cell.line.index >= range.firstLine);
+  const isOnePerLeg = isBelowAll && rowSpans.length === legs.length && (isInColumns || isList);
+  return isOnePerLeg ? rowSpans.indexOf(span) : undefined;
+}
+
+/** Returns the distinct values of `spans` for each of `legs`. */
 export function distributeValues(legs, spans) {
-  const lastLeg = legs.at(-1);
-  const isBetweenLegs = ({ cell }) =>
-    cell.line.index >= legs[0].range.firstLine && cell.line.index < lastLeg.range.firstLine;
-  const canDeal = !spans.some(isBetweenLegs);
   const valuesByLeg = legs.map(() => new Set());
-  for (const span of spans) {
-    const rowSpans = spans.filter(({ cell }) => cell.line === span.cell.line);
-    const isInColumns = rowSpans.some(({ cell }) => cell !== span.cell);
-    const isDealt =
-      canDeal &&
-      rowSpans.length === legs.length &&
-      (isInColumns || getLineDistance(span, lastLeg.range) > 2);
-    const index =
-      isDealt && isInColumns
-        ? rowSpans.indexOf(span)
-        : (findNamedIndex(legs, span) ??
-          (isDealt ? rowSpans.indexOf(span) : findIndexByPosition(legs, span)));
-    valuesByLeg[index].add(span.value);
+  const readSpans = spans.slice(0, MAX_VALUE_COUNT);
+  for (const span of readSpans) {
+    valuesByLeg[findIndexInRow(legs, readSpans, span) ?? findOwnerIndex(legs, span)].add(
+      span.value,
+    );
   }
   return valuesByLeg.map((values) => [...values]);
 }

@@ -1,48 +1,46 @@
 // Stays and rentals have a start and an end, each under its own label. A section is the text that
 // such a label governs.
 import { listBookingTokens } from '../entities/annotatePage.js';
-import { findAlignedCell, findKind, isLabelCell, isPreposition } from '../page/labels.js';
-import { listSpanWords, listWithin } from '../page/spans.js';
+import {
+  findAlignedCell,
+  findKind,
+  isLabelCell,
+  isPreposition,
+  splitAtColon,
+} from '../page/labels.js';
+import { listWithin } from '../page/spans.js';
 
+const MAX_MARKER_COUNT = 60;
 const MAX_SECTION_LINE_COUNT = 7;
 const MAX_HEADING_WORD_COUNT = 5;
 const MAX_SENTENCE_DISTANCE = 60;
 const COLUMN_TOLERANCE = 3;
 const MIN_LABEL_LENGTH = 3;
 
-/** "From" and the German "ab" are labels only where they stand alone. */
-function isWeakLabel(label) {
-  return label.key.length < MIN_LABEL_LENGTH || isPreposition(label);
-}
-
-function isOnlyLabel(cell, key) {
-  return cell.folded === key || cell.folded.startsWith(`${key}:`);
-}
-
-/** Returns each occurrence of a label of `kinds` that heads a value, as a span. */
-function listMarkers(cells, kinds) {
-  return cells.flatMap((cell) =>
-    cell.labels
-      .filter(
-        ({ key, values }) =>
-          findKind(values, kinds) && (!isWeakLabel({ key, values }) || isOnlyLabel(cell, key)),
-      )
-      .map((label) => ({
-        cell,
-        start: label.start,
-        end: label.end,
-        kind: findKind(label.values, kinds),
-      }))
-      .filter((marker) => {
-        const isHeading = cell.words.length <= MAX_HEADING_WORD_COUNT || isLabelCell(cell);
-        const startsCell = listSpanWords({ cell, start: 0, end: marker.start }).length <= 1;
-        const isFollowed = cell.tokens.some(
-          ({ start }) => start >= marker.end && start - marker.end <= MAX_SENTENCE_DISTANCE,
-        );
-        const hasColon = cell.text.slice(marker.end, marker.end + 20).includes(':');
-        return !cell.isSuperseded && (isHeading || isFollowed || (startsCell && hasColon));
-      }),
+/** True when `label` introduces a value, as opposed to being a word of a sentence. */
+function isMarker(cell, label) {
+  // "From" and the German "ab" are labels only where they stand alone.
+  if (label.key.length < MIN_LABEL_LENGTH || isPreposition(label)) {
+    return cell.folded === label.key || cell.folded.startsWith(`${label.key}:`);
+  }
+  const isHeading = cell.words.length <= MAX_HEADING_WORD_COUNT || isLabelCell(cell);
+  const isFollowedByValue = cell.tokens.some(
+    ({ start }) => start >= label.end && start - label.end <= MAX_SENTENCE_DISTANCE,
   );
+  return isHeading || isFollowedByValue || splitAtColon(cell)?.value.start > label.end;
+}
+
+/** Returns the labels of `kinds` as spans, except on the lines that another booking has used. */
+function listMarkers(page, kinds, usedTokens) {
+  const isUsed = ({ cells }) =>
+    cells.some(({ tokens }) => tokens.some((token) => usedTokens.has(token)));
+  return page.cells
+    .flatMap((cell) =>
+      cell.labels.map((label) => ({ ...label, cell, kind: findKind(label.values, kinds) })),
+    )
+    .filter((label) => label.kind && isMarker(label.cell, label))
+    .filter(({ cell }) => !cell.isSuperseded && !isUsed(cell.line))
+    .slice(0, MAX_MARKER_COUNT);
 }
 
 /** Returns the cells of `line` that lie under `headerCell`. */
@@ -92,33 +90,34 @@ function listSectionSpans(marker, rivals) {
   return spans;
 }
 
+/** "Apr 29" may stand above "Check in after 4 PM", in a column of its own. */
+function listDatesAbove(cell, ownDates) {
+  const hasOwnDate = ownDates[0]?.cell.line.index <= cell.line.index + 1;
+  if (hasOwnDate || cell.tokens.length === 0 || cell.line.cells.length === 1) return [];
+  const above = findAlignedCell(cell, cell.line.previous);
+  return above?.tokens.length === 1
+    ? listBookingTokens([above], 'date').filter(({ role }) => !role)
+    : [];
+}
+
 function createSection(marker, rivals, usedTokens) {
   const spans = listSectionSpans(marker, rivals);
+  const isUnused = (token) => !usedTokens.has(token);
   const listValues = (kind) =>
-    spans
-      .flatMap((span) => listWithin(listBookingTokens([span.cell], kind), span))
-      .filter((token) => !usedTokens.has(token));
-  const dates = listValues('date');
-  // "Apr 29" may stand above "Check in after 4 PM".
-  const { cell } = marker;
-  const above = cell.line.cells.length > 1 && findAlignedCell(cell, cell.line.previous);
-  const isDateNear = dates[0]?.cell.line.index <= cell.line.index + 1;
-  const datesAbove =
-    above?.tokens?.length === 1 && cell.tokens.length > 0 && !isDateNear
-      ? listBookingTokens([above], 'date')
-      : [];
+    spans.flatMap((span) => listWithin(listBookingTokens([span.cell], kind), span));
+  const ownDates = listValues('date');
   return {
     marker,
     spans,
-    dates: [...datesAbove.filter((date) => !date.role && !usedTokens.has(date)), ...dates],
-    times: listValues('time'),
+    dates: [...listDatesAbove(marker.cell, ownDates), ...ownDates].filter(isUnused),
+    times: listValues('time').filter(isUnused),
   };
 }
 
 /** Returns `{ starts, ends }`: the sections under labels of `startKinds` and of `endKinds`. */
 export function listSections(page, startKinds, endKinds, usedTokens) {
-  const startMarkers = listMarkers(page.cells, startKinds);
-  const endMarkers = listMarkers(page.cells, endKinds);
+  const startMarkers = listMarkers(page, startKinds, usedTokens);
+  const endMarkers = listMarkers(page, endKinds, usedTokens);
   return {
     starts: startMarkers.map((marker) => createSection(marker, endMarkers, usedTokens)),
     ends: endMarkers.map((marker) => createSection(marker, startMarkers, usedTokens)),

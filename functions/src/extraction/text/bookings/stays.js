@@ -1,6 +1,7 @@
 import { findAddress } from '../entities/addresses.js';
 import { listBookingTokens } from '../entities/annotatePage.js';
 import { findLabelKind } from '../page/labels.js';
+import { listTokens } from '../page/spans.js';
 import { countPageTopic, getTopicScore } from '../page/topics.js';
 import { listDoubtfulFields } from './doubts.js';
 import { findStayName } from './stayName.js';
@@ -25,7 +26,9 @@ function findTime(page, section, date, kind) {
   const labelledTimes = listBookingTokens(page.cells, 'time').filter(
     (time) => findLabelKind(time, ['checkIn', 'checkOut']) === kind,
   );
-  const ownTimes = section ? section.times.filter(isNear) : listTimesAfter(date);
+  // The time beside "Flight" is when the guest lands.
+  const isOwn = (time) => isNear(time) && listTokens([time.cell], 'number').length === 0;
+  const ownTimes = section ? section.times.filter(isOwn) : listTimesAfter(date);
   const [first, second] = [...new Set([...ownTimes, ...labelledTimes])].filter(
     (t) => !isOfOtherDay(t),
   );
@@ -38,6 +41,12 @@ function isStay(page, { range, sections, checkOut }) {
   const rivalScore = Math.max(...RIVAL_TOPICS.map((topic) => getTopicScore(page, range, topic)));
   const hasCheckOutLabel =
     sections?.end.marker.kind === 'checkOut' || findLabelKind(checkOut, ['checkOut']);
+  if (
+    !sections &&
+    !hasCheckOutLabel &&
+    countPageTopic(page, 'unsupported') >= Math.max(2, countPageTopic(page, 'hotel'))
+  )
+    return false;
   return hasCheckOutLabel ? score * 2 >= rivalScore : score > rivalScore * 0.8 && score >= 2;
 }
 

@@ -1,16 +1,19 @@
 import { listTrainSeats } from '../entities/seats.js';
 import { listStationMentions } from '../entities/stationMentions.js';
+import { TRAIN_WEIGHTS } from '../entities/trainNumbers.js';
 import { findLegs } from '../legs/findLegs.js';
-import { listFieldValues } from '../page/labels.js';
-import { getSpanText, listTokens } from '../page/spans.js';
-import { countPageTopic, listNearbyCells } from '../page/topics.js';
+import { listTokens } from '../page/spans.js';
+import { countPageTopic, countTopic, listNearbyCells } from '../page/topics.js';
 import { RAIL_OPERATORS } from '../vocabulary/topics.js';
 import { createNameFinder } from './businessNames.js';
 import { listDoubtfulFields } from './doubts.js';
-import { distributeValues, findServiceNumber, isAbout } from './legDetails.js';
+import { distributeValues, findCarrierField, findServiceNumber, isAbout } from './legDetails.js';
 
-const MIN_PLACE_WEIGHT = 0.4;
-const MIN_CERTAIN_PLACE_WEIGHT = 1.3;
+// Thresholds on the weight of the less certain station of a leg.
+const PLACE_WEIGHTS = { possible: 0.4, certain: 1.3, knownStation: 2.5 };
+const NUMBER_TOPIC_BONUS = 5;
+const EARLIEST_NIGHT_DEPARTURE = '16:00';
+const LATEST_NIGHT_ARRIVAL = '15:00';
 
 const findOperator = createNameFinder(RAIL_OPERATORS);
 
@@ -22,40 +25,52 @@ function mergePlace(first, second) {
   return shorter.weight > longer.weight + 1 ? shorter : longer;
 }
 
-function scorePlausibility({ departure, arrival }) {
-  // Only night trains arrive at an earlier hour than they leave.
-  const isBackwards = arrival && arrival.value < departure.value;
-  return isBackwards && departure.value < '16:00' ? -3 : 0;
+/** Only a night train arrives at an earlier hour than it leaves. */
+function hasImplausibleTimes({ departure, arrival }) {
+  if (!arrival || arrival.value >= departure.value) return false;
+  return departure.value < EARLIEST_NIGHT_DEPARTURE || arrival.value > LATEST_NIGHT_ARRIVAL;
 }
 
 function isTrain(page, leg) {
-  const hasRoute = leg.origin && leg.destination && leg.weight >= MIN_PLACE_WEIGHT;
-  const hasStrongRoute = leg.weight >= MIN_CERTAIN_PLACE_WEIGHT;
-  if (!hasRoute || !(hasStrongRoute || leg.number || leg.arrival)) return false;
-  return isAbout(page, leg, 'train', leg.number?.weight === 1 ? 5 : 0);
+  if (!leg.origin || !leg.destination || leg.weight < PLACE_WEIGHTS.possible) return false;
+  if (leg.number?.weight === TRAIN_WEIGHTS.certain)
+    return isAbout(page, leg, 'train', NUMBER_TOPIC_BONUS);
+
+  // Without a number, a train that the small print mentions is not enough.
+  const headings = [page.subject, page.sender, ...page.cells.filter((cell) => !cell.isProse)];
+  const isAnnounced = countTopic(headings, 'train') > 0 || leg.weight >= PLACE_WEIGHTS.knownStation;
+  const isWhole =
+    Boolean(leg.arrival) ||
+    (leg.weight >= PLACE_WEIGHTS.certain && countPageTopic(page, 'train') > 1);
+  return isAnnounced && isWhole && !hasImplausibleTimes(leg) && isAbout(page, leg, 'train');
 }
 
 /** Returns the trains of `page` as `{ type, range, tokens, ...draft fields }`. */
 export function readTrains(page, usedTokens) {
   const hasTrainNumber = listTokens(page.cells, 'number').some(
-    (t) => t.train?.weight === 1 && !usedTokens.has(t),
+    (token) => token.train?.weight === TRAIN_WEIGHTS.certain && !usedTokens.has(token),
   );
-  if (!hasTrainNumber && countPageTopic(page, 'train') === 0) return [];
-  const listPlaces = (cell) => listStationMentions(page, cell);
-  const isLeg = (leg) => isTrain(page, leg);
-  const mode = { type: 'train', listPlaces, mergePlace, scorePlausibility, isLeg };
+  const topicCount = countPageTopic(page, 'train');
+  if (!hasTrainNumber && topicCount === 0) return [];
+  const mode = {
+    type: 'train',
+    mergePlace,
+    isLeg: (leg) => isTrain(page, leg),
+    listPlaces: (cell) => listStationMentions(page, cell),
+    scorePlausibility: (leg) => (hasImplausibleTimes(leg) ? -3 : 0),
+  };
   const legs = findLegs(page, mode, usedTokens);
   if (legs.length === 0) return [];
 
   const { coaches, seats } = listTrainSeats(page);
   const coachesByLeg = distributeValues(legs, coaches);
   const seatsByLeg = distributeValues(legs, seats);
+  const pageOperator = findOperator([page.sender, page.subject, ...page.cells]);
   return legs.map((leg, index) => {
-    const nearbyCells = listNearbyCells(page, leg.range, 2);
-    const [labelledOperator] = listFieldValues(nearbyCells, (kinds) => kinds.includes('carrier'));
-    const isTypeDoubtful = !leg.number && countPageTopic(page, 'train') < 2;
+    const nearbyOperator =
+      findCarrierField(page, leg) ?? findOperator(listNearbyCells(page, leg.range, 1));
     const isRouteDoubtful =
-      isTypeDoubtful || leg.isDoubtful || leg.weight < MIN_CERTAIN_PLACE_WEIGHT;
+      leg.isDoubtful || leg.weight < PLACE_WEIGHTS.certain || (!leg.number && topicCount < 2);
     return {
       type: 'train',
       range: leg.range,
@@ -63,9 +78,7 @@ export function readTrains(page, usedTokens) {
       start: leg.start,
       end: leg.end,
       details: {
-        operator: labelledOperator
-          ? getSpanText(labelledOperator)
-          : findOperator([...nearbyCells, page.sender, page.subject, ...page.cells]),
+        operator: nearbyOperator ?? pageOperator,
         trainNumber: findServiceNumber(page, legs, leg, 'train')?.value,
         fromStation: leg.origin.name,
         toStation: leg.destination.name,

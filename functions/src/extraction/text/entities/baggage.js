@@ -11,6 +11,7 @@ import {
 import { SALES_WORDS } from '../vocabulary/names.js';
 
 const MAX_WORD_COUNT = 16;
+const MAX_ALLOWANCE_COUNT = 50;
 // Example: "23 kg", "1PC", "20K", "2 pieces" or "1 x".
 const QUANTITY =
   /(?<![\d.,])\d{1,2} ?(?:kgs?|k|kilos?|lbs?|pcs?|pieces?|stuck|piezas?|pecas?|x(?! ?\d\d ?x))\b|\b\d ?x ?\d\d ?kg/;
@@ -51,7 +52,8 @@ export function listBaggageAllowances(page) {
   const allowances = page.cells
     .filter(({ folded }) => DIGIT.test(folded))
     .flatMap(listSentences)
-    .flatMap(readAllowance);
+    .flatMap(readAllowance)
+    .slice(0, MAX_ALLOWANCE_COUNT);
   const checked = allowances.filter(({ isCabin }) => !isCabin);
   return checked.length > 0 ? checked : allowances;
 }

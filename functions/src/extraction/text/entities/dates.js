@@ -23,7 +23,7 @@ const DATE_PATTERNS = [
   // Example: "16 de mar. de 2026", "06MAY17" or "3 May".
   joinPatterns(DAY, '(?: de | of |[ /-])?', MONTH, '(?:', FULL_YEAR, '|', SHORT_YEAR, ')?'),
   // Example: "September 30".
-  joinPatterns('\\b', MONTH, ' ?', DAY, '(?![\\d:a-z])'),
+  joinPatterns('\\b', MONTH, ' ?', DAY, '(?![\\d:a-z]|/\\d)'),
   // Example: "03/05/2027", "2.7.17" or "2. 7. 2017".
   /(?<![\d.])(?<first>[0-3]?\d)(?<separator>[/-]|\. ?)(?<second>[0-3]?\d)\k<separator>(?:(?<year>20\d\d)|(?<! )(?<shortYear>\d\d))(?![\d:]|[/.-]\d\d(?![./]\d))/g,
   // Example: "03.05." without a year.

@@ -9,13 +9,14 @@ import {
 import { isProperName } from './properNames.js';
 
 const MAX_WORD_COUNT = 7;
+const MAX_CASELESS_WORD_COUNT = 5;
 const DETAIL_KINDS = ['seat', 'coach', 'ticket', 'baggage'];
 // Example: "; ", " and " or the " 2. " of a numbered list.
 const NAME_SEPARATOR = /;| (?:and|und|et|y|e|en|&|\+) |(?:^| )\d{1,2}(?:[.)]\d?| -) ?(?=[a-z])/g;
 // Example: "," in "Ana Silva, Rui Costa".
 const COMMA = /,/g;
 // Example: " (Adult)" or " - Seat 12A" after a name.
-const NAME_END = / ?[([<·•:]| [-–—] |,? \S{0,20}\d|(?<=\p{Ll}{5})\. /u;
+const NAME_END = / ?[([<·•:]| [-–—] |,? \S{0,20}\d|(?<=\p{L}{6})\. /u;
 // Example: "Ana-Maria O'Neil".
 const NAME_CHARACTERS = /^[\p{L} .'’/,-]+$/u;
 // Example: "DOE/JANE" or "Doe, Jane".
@@ -69,10 +70,17 @@ function removeTitles(span) {
     .replace(JOINED_TITLE, '');
 }
 
-function isCapitalized(page, text) {
+/** Without letter case, only the length and the small words tell a name from a phrase. */
+function looksLikeName(page, text) {
   const isLowerCase = (word) => word === word.toLowerCase();
-  const words = text.split(WORD_SEPARATOR).filter(Boolean);
-  if (!page.hasMixedCase || words.every(isLowerCase)) return !page.hasMixedCase;
+  const words = text.replace('/', ' ').split(WORD_SEPARATOR).filter(Boolean);
+  if (words.length === 0) return false;
+  if (!page.hasMixedCase)
+    return (
+      words.length <= MAX_CASELESS_WORD_COUNT &&
+      !PARTICLES.has(words.at(-1).toLowerCase()) &&
+      !words.some((word) => word.toLowerCase() === 'to')
+    );
   return (
     !isLowerCase(words.at(-1)) && words.every((word) => !isLowerCase(word) || PARTICLES.has(word))
   );
@@ -84,7 +92,7 @@ export function readPersonName(page, span) {
   const text = removeTitles(nameSpan);
   const isName =
     NAME_CHARACTERS.test(getSpanText(nameSpan)) &&
-    isCapitalized(page, text) &&
+    looksLikeName(page, text) &&
     isProperName(nameSpan, MAX_WORD_COUNT) &&
     matchLodgingWords(listSpanWords(nameSpan)).length === 0;
   const name = isName ? formatPersonName(text) : '';

@@ -1,6 +1,6 @@
 import { isPreposition } from '../page/labels.js';
 import { createListMatcher, parsePhraseList } from '../page/phrases.js';
-import { getSpanText, listFragments, listSpanWords, listWithin } from '../page/spans.js';
+import { getSpanText, isCovered, listFragments, listSpanWords, listWithin } from '../page/spans.js';
 import { PLACE_PARTICLES, SENTENCE_WORDS } from '../vocabulary/names.js';
 
 // Example: "the" in "the station".
@@ -28,10 +28,7 @@ export function startsInLowerCase(page, span) {
 
 /** True when labels cover every word of `span`. */
 export function isLabelSpan(span) {
-  const labels = listWithin(span.cell.labels, span);
-  return listSpanWords(span).every((word) =>
-    labels.some(({ start, end }) => start <= word.start && word.end <= end),
-  );
+  return isCovered(listSpanWords(span), listWithin(span.cell.labels, span));
 }
 
 /** True when `span` could be the name of a place, a business or a person. */

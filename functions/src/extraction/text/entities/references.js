@@ -5,7 +5,7 @@ import {
   listAdjacentKinds,
   splitAtColon,
 } from '../page/labels.js';
-import { getSpanText, isOverlapping, matchSpans } from '../page/spans.js';
+import { getSpanText, isOverlapping, isWholeCell, matchSpans } from '../page/spans.js';
 import { isLabelSpan, listSentenceWords } from './properNames.js';
 
 // Example: "K7QX2M", "100 000 001", "4820.917.365" or "HT-2027-0451".
@@ -25,21 +25,33 @@ const CODE_OPENING = /(?:^|[:#([] ?)$/;
 const NUMBER_SIGN = /(?:[#(]|\bn[ro°]?\.? ?[o°]? )$/;
 // Example: "VD7MQS" in "KQ/VD7MQS", as reservation systems print it.
 const CARRIER_LOCATOR = /(?<=^[a-z\d]{2}\/)[a-z\d]{6}$/g;
-const UNLABELLED_WEIGHT = 1.2;
-const KIND_WEIGHTS = { reference: 3, booking: 2, ticket: 1 };
+// Example: " is" after a word.
+const NEXT_WORD = /^ [a-z\d]/;
+const LABEL_KINDS = ['reference', 'booking', 'ticket'];
+const WEIGHTS = { reference: 3, field: 2.5, booking: 2, distant: 1.5, unlabelled: 1.2, ticket: 1 };
+const LOCATOR_LENGTH = 6;
 const MIN_CODE_LENGTH = 5;
 
-/** A code without digits must stand out: in capitals, or set apart at the end of its cell. */
+/** Returns the kinds of the label before `span`, which a word such as "is" may follow. */
+function listLabelKinds(span) {
+  const copula =
+    COPULA.exec(span.cell.folded.slice(Math.max(0, span.start - 12), span.start))?.[0] ?? '';
+  return listAdjacentKinds({ ...span, start: span.start - copula.length });
+}
+
+/** A code without digits must stand out: in capitals, or set apart from the words around it. */
 function isLetterCode(page, span) {
   const { cell } = span;
   const text = getSpanText(span);
-  const isWord = isLabelSpan(span) || listSentenceWords(span).length > 0;
-  if (isWord || !LETTER_CODE.test(text)) return false;
-  const endsPhrase = cell.text[span.end] !== ' ' || cell.words.at(-1).end === span.end;
-  if (!page.hasMixedCase) {
-    return endsPhrase && (text.length === 6 || CODE_OPENING.test(cell.text.slice(0, span.start)));
+  if (!LETTER_CODE.test(text) || isLabelSpan(span) || listSentenceWords(span).length > 0)
+    return false;
+  const endsPhrase = !NEXT_WORD.test(cell.folded.slice(span.end));
+  if (page.hasMixedCase) {
+    return text === text.toUpperCase() && (endsPhrase || cell.text !== cell.text.toUpperCase());
   }
-  return text === text.toUpperCase() && (endsPhrase || cell.text !== cell.text.toUpperCase());
+  const isIntroduced =
+    CODE_OPENING.test(cell.text.slice(0, span.start)) || listLabelKinds(span).includes('reference');
+  return endsPhrase && (isIntroduced || text.length === LOCATOR_LENGTH);
 }
 
 function isCode(page, span) {
@@ -57,26 +69,26 @@ function hasReferenceLabel(cell, kinds = ['reference']) {
 }
 
 /** Weighs a code whose label is further away: "Reservation at Casa Azul (12345)". */
-function weighDistantLabel(span, hasCopula) {
-  const { cell, start, end } = span;
+function weighDistantLabel(span) {
+  const { cell, start } = span;
   const field = splitAtColon(cell);
-  if (field?.value.start === start && field.kinds.includes('reference')) return 2.5;
-  if (start === 0 && end === cell.text.length) {
-    const above = findAlignedCell(cell, cell.line.previous);
-    return [cell.left, above].some((other) => other && hasReferenceLabel(other)) ? 1.5 : 0;
+  if (field?.value.start === start && field.kinds.includes('reference')) return WEIGHTS.field;
+  if (isWholeCell(span)) {
+    const neighbours = [cell.left, findAlignedCell(cell, cell.line.previous)];
+    return neighbours.some((other) => other && hasReferenceLabel(other)) ? WEIGHTS.distant : 0;
   }
-  const isMarked = hasCopula || cell.index < 0 || NUMBER_SIGN.test(cell.folded.slice(0, start));
+  const before = cell.folded.slice(0, start);
+  const isMarked = cell.index < 0 || COPULA.test(before) || NUMBER_SIGN.test(before);
   const isLabelled = DIGIT.test(getSpanText(span)) && findLabelKind(span, ['reference', 'booking']);
-  return isMarked && isLabelled ? 1.5 : 0;
+  return isMarked && isLabelled ? WEIGHTS.distant : 0;
 }
 
 function weighLabel(span) {
-  const copula = COPULA.exec(span.cell.folded.slice(0, span.start))?.[0] ?? '';
-  const kinds = listAdjacentKinds({ ...span, start: span.start - copula.length });
-  if (kinds.includes('other') && !kinds.includes('reference')) return 0;
-  const weight = Math.max(0, ...kinds.map((kind) => KIND_WEIGHTS[kind] ?? 0));
-  if (weight === KIND_WEIGHTS.ticket && !DIGIT.test(getSpanText(span))) return 0;
-  return weight || weighDistantLabel(span, copula !== '');
+  const kinds = listLabelKinds(span);
+  const kind = findKind(kinds, LABEL_KINDS);
+  if (kinds.includes('other') && kind !== 'reference') return 0;
+  if (kind === 'ticket' && !DIGIT.test(getSpanText(span))) return 0;
+  return kind ? WEIGHTS[kind] : weighDistantLabel(span);
 }
 
 function toReference(span, weight) {
@@ -87,7 +99,7 @@ function toReference(span, weight) {
 export function listReferences(page) {
   const isNearLabel = ({ line }) =>
     [...line.cells, ...(line.previous?.cells ?? [])].some((cell) =>
-      hasReferenceLabel(cell, Object.keys(KIND_WEIGHTS)),
+      hasReferenceLabel(cell, LABEL_KINDS),
     );
   const cells = [...page.cells, page.subject];
   const labelled = cells
@@ -97,5 +109,5 @@ export function listReferences(page) {
     .map((span) => toReference(span, weighLabel(span)))
     .filter(({ weight }) => weight > 0);
   const unlabelled = cells.flatMap((cell) => matchSpans(cell, CARRIER_LOCATOR));
-  return [...labelled, ...unlabelled.map((span) => toReference(span, UNLABELLED_WEIGHT))];
+  return [...labelled, ...unlabelled.map((span) => toReference(span, WEIGHTS.unlabelled))];
 }

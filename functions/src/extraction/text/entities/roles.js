@@ -5,8 +5,10 @@ import {
   findKind,
   findLabelKind,
   isLabelCell,
+  isPreposition,
   listAdjacentKinds,
 } from '../page/labels.js';
+import { listTokens } from '../page/spans.js';
 import { WEEKDAY_NAMES } from '../vocabulary/calendar.js';
 
 const ROLES = ['unrelatedTime', 'checkIn', 'checkOut', 'departure', 'arrival'];
@@ -34,6 +36,20 @@ function findTrailingRole({ cell, kind, start, end }) {
   }
   const isPair = cell.line.cells.length === 2 && cell.right && isLabelCell(cell.right);
   return isPair ? findKind(cell.right.labelKinds, ROLES) : undefined;
+}
+
+/**
+ * A row that was read as one cell, "03MAY 07:45 08:25", takes the labels above it in their order.
+ * Returns `{ role }` for a token of such a row.
+ */
+function matchMergedHeader(token) {
+  const { cell } = token;
+  const labels = (cell.tokens.length > 1 && findHeaderCell(cell)?.labels) || [];
+  const roles = labels.flatMap(({ values }) => findKind(values, ROLES) ?? []);
+  const times = listTokens([cell], 'time');
+  const fieldCount = labels.filter((label) => !isPreposition(label)).length;
+  const isMerged = roles.length === times.length && (times.length > 1 || fieldCount > 3);
+  return isMerged && roles.length > 0 ? { role: roles[times.indexOf(token)] } : undefined;
 }
 
 /** Recognizes "Mon-Fri 08:00". */
@@ -76,10 +92,12 @@ export function assignRoles(cell) {
   const moments = cell.tokens.filter(({ kind }) => kind === 'date' || kind === 'time');
   moments.forEach((token, index) => {
     const previous = moments[index - 1];
-    token.role = findLabelKind(token, ROLES) ?? findTrailingRole(token);
+    const merged = matchMergedHeader(token);
+    token.role = merged ? merged.role : (findLabelKind(token, ROLES) ?? findTrailingRole(token));
     // "07:00 - 08:00" and "3 May at 07:00" are ignored whole; in "was 07:00 08:00" only the first is.
     const continuesValue =
       previous?.isIgnored &&
+      !merged &&
       token.start - previous.end <= MAX_JOINT_LENGTH &&
       (previous.role === 'unrelatedTime' || previous.kind !== token.kind);
     token.isIgnored = Boolean(continuesValue) || isUnrelated(token);

@@ -1,5 +1,5 @@
 // A schedule change shows the old itinerary beside or above the new one.
-import { listSpanWords } from '../page/spans.js';
+import { isCovered, listSpanWords } from '../page/spans.js';
 
 const MAX_HEADING_WORD_COUNT = 5;
 const MAX_SECTION_LINE_COUNT = 14;
@@ -10,9 +10,7 @@ function isHeading({ cells: [cell] }, kind) {
   if (!label) return false;
   const colonIndex = cell.text.indexOf(':');
   const words = listSpanWords({ cell, start: 0, end: colonIndex < 0 ? Infinity : colonIndex });
-  const isOnlyLabels = words.every((word) =>
-    cell.labels.some(({ start, end }) => start <= word.start && word.end <= end),
-  );
+  const isOnlyLabels = isCovered(words, cell.labels);
   const isShortPhrase = words.length === 2 && label.start === 0 && cell.labels.length > 1;
   return (
     label.end <= words.at(-1)?.end &&

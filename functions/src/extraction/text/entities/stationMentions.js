@@ -33,9 +33,16 @@ const NAME_WEIGHTS = { station: 1.6, stationWord: 1.4, city: 1.2 };
 const POSITION_WEIGHTS = { labelled: 1.8, besideTime: 1.4, inRoute: 1.2, nearTime: 0.4 };
 const ROUTE_KINDS = ['from', 'to', 'departure', 'arrival', 'location'];
 const AFFIX_KINDS = ['departure', 'arrival', 'outbound', 'return', 'time', 'date'];
+const FIELD_KINDS = ['traveler', 'reference', 'operatedBy', 'checkIn', 'checkOut', 'unrelatedTime'];
 const OTHER_KINDS = [
-  ...['traveler', 'reference', 'carrier', 'operatedBy', 'seat', 'coach', 'train'],
-  ...['unrelatedTime', 'other', 'unknown'],
+  ...FIELD_KINDS,
+  'carrier',
+  'seat',
+  'coach',
+  'train',
+  'transfer',
+  'other',
+  'unknown',
 ];
 // Example: " → ", " - " or " to ".
 const ROUTE_SEPARATOR =
@@ -44,7 +51,7 @@ const ROUTE_SEPARATOR =
 const ITEM_SEPARATOR = /[·•;!?]|: /g;
 // Example: ", Gleis 7" or " (platform 2)".
 const TRAILING_DETAIL =
-  /[ ,(]{1,3}(?:platform|plat|track|gleis|gl|voie|quai|via|anden|linha|binario|bin|spoor|perron|coach|wagen|voiture|coche|carrozza|seat)\b\.? ?(?:[a-z]?\d.*)?$/;
+  /[ ,(]{1,3}(?:platform|plat|track|gleis|gl|voie|quai|via|anden|linha|binario|bin|spoor|perron|coach|wagen|voiture|coche|carrozza|seat)\b\.? ?(?:[a-z]?\d.*)?$| \([^)]*$/;
 // Example: "7".
 const DIGIT = /\d/;
 // Example: "Northern Vale Railway".
@@ -99,6 +106,8 @@ function isStationName(page, span) {
   if (!isProperName(span, MAX_WORD_COUNT) || DIGIT.test(text)) return false;
   const isService =
     SERVICE_NAME.test(getFoldedText(span)) || matchOperators(listSpanWords(span)).length > 0;
+  const [label] = listWithin(span.cell.labels, span);
+  if (label?.start === span.start && findKind(label.values, FIELD_KINDS)) return false;
   // "'s-Hertogenbosch" starts in lower case.
   return !isService && (!startsInLowerCase(page, span) || text.includes('-'));
 }

@@ -47,8 +47,8 @@ function isTravelerLabel(kinds) {
   return isOnlyName || (kinds.includes('traveler') && !kinds.includes('other'));
 }
 
-function isAboutOtherField({ text, labels, topics, isPlace }) {
-  if (FIELD_START.test(text)) return true;
+function isAboutOtherField({ text, labels, topics, isPlace, isProse }) {
+  if (isProse || FIELD_START.test(text)) return true;
   const isOtherLabel = ({ start, values }) =>
     start === 0
       ? !values.some((kind) => NAME_LABEL_KINDS.includes(kind))
@@ -118,7 +118,10 @@ function listComposedNames(page) {
     listFieldValues(page.cells, (kinds) => kinds.includes(kind))
       .filter((span) => NAME_PART.test(span.cell.folded.slice(span.start)))
       .map(getSpanText);
-  const surnames = listValues('surname');
+  // Beside a first name, "Nom" and "Name" mean the surname.
+  const [surnames = []] = [listValues('surname'), listValues('name')].filter(
+    (list) => list.length > 0,
+  );
   return listValues('givenName')
     .slice(0, surnames.length)
     .map((givenName, index) => formatPersonName(`${givenName} ${surnames[index]}`));

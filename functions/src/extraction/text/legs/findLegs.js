@@ -3,7 +3,7 @@
 import { addDays } from '../../../../domain/time.js';
 import { listBookingTokens } from '../entities/annotatePage.js';
 import { findBest } from '../page/spans.js';
-import { getLineRange } from '../page/topics.js';
+import { getLineDistance, getLineRange } from '../page/topics.js';
 import { collectLegTokens, sequenceTokens } from './legTokens.js';
 import { listReadingOrders } from './readingOrders.js';
 import { isSamePlace, removeRepeatedLegs } from './repeatedLegs.js';
@@ -53,6 +53,12 @@ function findStartDate(page, leg, previous, tokens, mode) {
   return { date: date?.value, isDoubtful: date?.isDoubtful || !(isHeading || isOnlyDate) };
 }
 
+/** The lines of a leg, without a place that is merely mentioned some lines above or below it. */
+function getCoreRange({ tokens }) {
+  const range = getLineRange(tokens.filter(({ kind }) => kind !== 'place'));
+  return getLineRange(tokens.filter((token) => getLineDistance(token, range) <= 1));
+}
+
 function readLegs(page, sequences, mode, isLenient) {
   const readings = sequences.map((tokens) => ({ tokens, ...segmentLegs(tokens, mode, isLenient) }));
   const { legs, tokens } = findBest(readings, (reading) =>
@@ -65,7 +71,7 @@ function readLegs(page, sequences, mode, isLenient) {
     leg.start = { date, time: leg.departure?.value };
     leg.end = { date: leg.endDate?.value, time: leg.arrival?.value };
     leg.isDateDoubtful = isDoubtful || (isLenient && !(leg.number && leg.arrival));
-    leg.range = getLineRange(leg.tokens);
+    leg.range = getCoreRange(leg);
   });
   return legs.filter(mode.isLeg);
 }

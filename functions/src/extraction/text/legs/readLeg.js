@@ -21,7 +21,11 @@ function readNumber(tokens) {
     ({ value, cell, weight }) =>
       value !== number.value && cell !== number.cell && weight > MAX_CODESHARE_WEIGHT,
   );
-  return { number, score: SCORES.number * number.weight + SCORES.rivalNumber * rivals.length };
+  return {
+    number,
+    hasRivalNumber: rivals.length > 0,
+    score: SCORES.number * number.weight + SCORES.rivalNumber * rivals.length,
+  };
 }
 
 /**

@@ -4,13 +4,14 @@ import { LABELS } from '../vocabulary/labels.js';
 import { TOPICS } from '../vocabulary/topics.js';
 import { createPhraseMatcher, foldText, listVocabularyEntries, splitWords } from './phrases.js';
 import { reflowLines } from './reflow.js';
+import { isCovered } from './spans.js';
 
 // An itinerary comes early; whatever lies past these limits is small print.
 const MAX_LINE_COUNT = 1500;
 const MAX_CELLS_PER_LINE = 150;
 const MAX_CELL_COUNT = 4000;
 const MAX_CELL_LENGTH = 600;
-const MAX_LABEL_WORD_COUNT = 7;
+const MAX_LABEL_WORD_COUNT = 10;
 
 // Example: "<https://example.com/a>" or "(ana@example.com)".
 const LINK = /[<([]?(?:https?:\/\/|mailto:|www\.|\b[\w.+-]{1,64}@)[^\s>)\]]+[>)\]]?/gi;
@@ -30,26 +31,25 @@ const ORDINAL = /^\d$/;
 const matchLabels = createPhraseMatcher(listVocabularyEntries(LABELS));
 const matchTopics = createPhraseMatcher(listVocabularyEntries(TOPICS));
 
+function listKinds(labels) {
+  return labels.flatMap((label) => label.values).filter((kind) => kind !== 'filler');
+}
+
 /** Returns the label kinds of a text that is nothing but a label, and otherwise an empty list. */
-function listLabelKinds(text, allWords, labels) {
-  const isRemark = ({ start }) => text.lastIndexOf('(', start) > text.lastIndexOf(')', start);
-  const words = allWords.filter(
-    (word) =>
-      !isRemark(word) ||
-      DIGIT.test(text) ||
-      !labels.some(({ values }) => values.includes('name') || values.includes('traveler')),
-  );
-  if (words.length > MAX_LABEL_WORD_COUNT) return [];
-  const kinds = labels
-    .filter((label) => !isRemark(label))
-    .flatMap((label) => label.values)
-    .filter((kind) => kind !== 'filler');
-  const isNumbered = kinds.includes('traveler') || kinds.includes('flight');
-  const isCovered = (word) =>
-    labels.some(({ start, end }) => start <= word.start && word.end <= end) ||
-    (isNumbered && ORDINAL.test(word.text));
-  if (words.every(isCovered)) return kinds;
-  return text.endsWith(':') && !DIGIT.test(text) ? [...kinds, 'unknown'] : [];
+function listLabelKinds(text, words, labels) {
+  const isInBrackets = ({ start }) => text.lastIndexOf('(', start) > text.lastIndexOf(')', start);
+  const kinds = listKinds(labels.filter((label) => !isInBrackets(label)));
+  // The label of a person or a leg may have a number or a remark: "Passenger 1 (not transferable)".
+  const isPersonLabel = kinds.includes('traveler') || kinds.includes('name');
+  const isOrdinal = (word) =>
+    ORDINAL.test(word.text) && (isPersonLabel || kinds.includes('flight'));
+  const isRemark = (word) => isPersonLabel && isInBrackets(word) && !DIGIT.test(text);
+  const ownWords = words.filter((word) => !isOrdinal(word) && !isRemark(word));
+  if (ownWords.length > MAX_LABEL_WORD_COUNT) return [];
+  if (isCovered(ownWords, labels)) return kinds;
+  return text.endsWith(':') && !DIGIT.test(text)
+    ? [...kinds.filter((kind) => kind !== 'from' && kind !== 'to'), 'unknown']
+    : [];
 }
 
 /** Analyses one piece of text. `tokens` later receives its dates, times and service numbers. */

@@ -3,6 +3,9 @@ import { findBest, getCellSpan, listSpanWords, listWithin, trimSpan } from './sp
 
 const MAX_INLINE_DISTANCE = 50;
 const MAX_TABLE_LINE_COUNT = 12;
+const MAX_FIELD_NAME_WORD_COUNT = 5;
+// Example: "nights). " or "room, ", but not the abbreviation "ref. ".
+const CLAUSE_END = /[),;!]\.? $|[a-z]{5}\. $/;
 const PREPOSITION_KINDS = ['from', 'to', 'filler'];
 
 export function isLabelCell(cell) {
@@ -75,18 +78,28 @@ function findInlineKind(span, acceptedKinds) {
   return label && findKind(label.values, acceptedKinds);
 }
 
-/** Returns the nearest label to the left of `span`, unless a value of its kind lies between. */
-function findRowLabelKinds(span) {
-  let { left } = span.cell;
-  if (span.cell.line.isHeader) return [];
-  if (left && !isLabelCell(left) && left.labels.at(-1)?.end >= left.text.length - 1) {
-    const label = left.labels.at(-1);
-    if (left.tokens.length > 0 && !isPreposition(label)) return label.values;
-  }
-  if (left && !isLabelCell(left) && left.tokens.every((token) => token.kind !== span.kind)) {
-    left = span.kind === 'time' || span.kind === 'date' ? left.left : left;
-  }
-  return left?.labelKinds ?? [];
+/** "Departs 10:00 Arrives" ends with the label of the next cell. */
+function listTrailingKinds({ labels, tokens, text }) {
+  const label = labels.at(-1);
+  const isTrailing = tokens.length > 0 && label?.end >= text.length - 1 && !isPreposition(label);
+  return isTrailing ? label.values : undefined;
+}
+
+/** "Doors open at" is no known label as a whole, but still rules out the time beside it. */
+function isLooseDeadlineLabel({ words, tokens, labels }) {
+  const isShort = tokens.length === 0 && words.length <= MAX_FIELD_NAME_WORD_COUNT;
+  return isShort && labels[0]?.start === 0 && labels[0].values.includes('unrelatedTime');
+}
+
+/** Returns the kinds of the label to the left of `span`. A date or time may look one cell further. */
+function listRowLabelKinds({ cell, kind }) {
+  const { left } = cell;
+  if (!left || cell.line.isHeader) return [];
+  if (isLabelCell(left)) return left.labelKinds;
+  if (isLooseDeadlineLabel(left)) return ['unrelatedTime'];
+  const canSkip =
+    (kind === 'time' || kind === 'date') && left.tokens.every((token) => token.kind !== kind);
+  return listTrailingKinds(left) ?? (canSkip ? left.left?.labelKinds : undefined) ?? [];
 }
 
 /**
@@ -101,7 +114,7 @@ export function findLabelKind(span, acceptedKinds) {
   );
   if (!isFirstOfKind) return undefined;
   return (
-    findKind(findRowLabelKinds(span), acceptedKinds) ??
+    findKind(listRowLabelKinds(span), acceptedKinds) ??
     findKind(findHeaderCell(span.cell)?.labelKinds ?? [], acceptedKinds)
   );
 }
@@ -113,6 +126,7 @@ export function listAdjacentKinds(span) {
   let position = span.start;
   for (const label of listWithin(cell.labels, { start: 0, end: span.start }).reverse()) {
     if (listSpanWords({ cell, start: label.end, end: position }).length > 0) return kinds;
+    if (kinds.length > 0 && CLAUSE_END.test(cell.folded.slice(label.start, position))) return kinds;
     kinds.push(...label.values);
     position = label.start;
   }
@@ -140,7 +154,7 @@ export function splitAtColon(cell) {
   const colonIndex = cell.text.indexOf(':');
   const labelSpan = { cell, start: 0, end: colonIndex };
   if (colonIndex < 0 || cell.tokens.some((token) => token.start < colonIndex)) return undefined;
-  if (listSpanWords(labelSpan).length > 5) return undefined;
+  if (listSpanWords(labelSpan).length > MAX_FIELD_NAME_WORD_COUNT) return undefined;
   const kinds = listWithin(cell.labels, labelSpan).flatMap((label) => label.values);
   return { kinds, value: trimSpan({ cell, start: colonIndex + 1, end: cell.text.length }) };
 }

@@ -35,7 +35,11 @@ export function getPhraseKey(text) {
 
 /** Returns the phrase keys of a list whose entries are separated by commas or line breaks. */
 export function parsePhraseList(list) {
-  const spellings = `${list}\n${list.replace(UMLAUT, (letter) => UMLAUT_SPELLINGS[letter])}`;
+  const spellings = [
+    list,
+    list.toUpperCase(),
+    list.replace(UMLAUT, (letter) => UMLAUT_SPELLINGS[letter]),
+  ].join('\n');
   return [...new Set(spellings.split(LIST_SEPARATOR).map(getPhraseKey).filter(Boolean))];
 }
 

@@ -6,6 +6,9 @@ const MIN_WRAPPED_WORD_COUNT = 10;
 const MAX_PARAGRAPH_LENGTH = 500;
 // Example: "at 10am on" or "loch,", where a sentence must go on.
 const OPEN_END = /[\p{L},]$/u;
+// Example: " the ", which sets a sentence apart from a long address.
+const FUNCTION_WORD =
+  / (?:the|and|to|at|on|for|with|und|der|die|im|de|la|le|et|el|y|e|di|il|en|het|o) /i;
 // Example: "Seat: 12A".
 const FIELD_START = /^[^:]{1,25}: /;
 // Example: the dots of "Seat ........ 12A".
@@ -23,6 +26,7 @@ function isWrapped(line, next) {
     text.length <= MAX_WRAPPED_LENGTH &&
     text.split(' ').length >= MIN_WRAPPED_WORD_COUNT &&
     OPEN_END.test(text) &&
+    FUNCTION_WORD.test(text) &&
     !FIELD_START.test(text) &&
     !FIELD_START.test(next.cells[0].text)
   );

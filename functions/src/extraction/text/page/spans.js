@@ -3,7 +3,7 @@ const LEADING_PUNCTUATION = /^[^\p{L}\p{N}]+/u;
 // Example: " (" or "," at the end of a text. A closing bracket or full stop belongs to the text.
 const TRAILING_PUNCTUATION = /[^\p{L}\p{N}).]{1,20}$/u;
 // Example: ". " between two sentences, but not after an abbreviation such as "max.".
-const SENTENCE_END = /(?<=\S{4}|\d[a-z]{2})[.!?] /g;
+const SENTENCE_END = /(?<=\S{4}|\d ?[a-z]{2})[.!?] /g;
 
 export function getSpanText({ cell, start, end }) {
   return cell.text.slice(start, end);
@@ -24,6 +24,18 @@ export function listWithin(items, { start, end }) {
 
 export function listSpanWords(span) {
   return listWithin(span.cell.words, span);
+}
+
+/** True when each of `words` lies inside one of `phrases`. */
+export function isCovered(words, phrases) {
+  return words.every((word) =>
+    phrases.some(({ start, end }) => start <= word.start && word.end <= end),
+  );
+}
+
+/** True when `span` holds every word of its cell. */
+export function isWholeCell(span) {
+  return listSpanWords(span).length === span.cell.words.length;
 }
 
 export function isOverlapping(first, second) {

@@ -166,7 +166,7 @@ export const AMBIGUOUS_CODES = `the, and, for, you, are, not, all, any, can, has
 /** Abbreviations on tickets that never mean the airport with that code. */
 export const NON_AIRPORT_CODES = `eur, usd, gbp, chf, sek, nok, dkk, pln, czk, brl, cad, aud, jpy, aed
   vat, iva, tva, btw, tax, cet, gmt, utc, pst, pdt, edt, cst, cdt, bst, mez, pnr, pin, pdf, sms, faq
-  idr, inr, thb, mxn, clp, cop, zar, nzd, sgd, hkd, huf, nva, nvb, ida, suv, gps, adt, chd, inf, pax, mrs, dep, arr, ref, tel, fax, usa, uae, klm, sas, tui, ltd, inc, mon, tue, wed
+  idr, inr, thb, mxn, clp, cop, zar, nzd, sgd, hkd, huf, nva, nvb, tag, nos, ida, suv, gps, adt, chd, inf, pax, mrs, dep, arr, ref, tel, fax, usa, uae, klm, sas, tui, ltd, inc, mon, tue, wed
   thu, fri, sat, sun, jan, feb, mar, apr, jun, jul, aug, sep, oct, nov, dec, hrs, kgs, pcs, tkt`;
 
 /** Short names of airlines, by code. */

@@ -24,7 +24,10 @@ const JOURNEY_LABELS = {
   flight: `flight, flights, flt, flug, flüge, flugnummer, flugnr, vol, vols, vuelo, vuelos, voo
     voos, volo, voli, vlucht, vluchten, vluchtnummer, vluchtnr`,
   train: `train, trains, service, zug, zugnummer, zugnr, produkte, tren, comboio, trem, treno
-    trein, treinnummer`,
+    trein, treinnummer, tåg, tog, pociąg, vlak`,
+  transfer: `change planes, change of planes, change at, connecting in, layover in, stopover in
+    stop in, umstieg in, umsteigen in, zwischenstopp, correspondance à, escale à, escala en
+    cambio de avión, escala em, conexão em, troca de avião, scalo a, overstap in, overstappen in`,
   operatedBy: `operated by, operated as, operating, codeshare, also sold as, marketed as
     durchgeführt von, ausgeführt von, opéré par, effectué par, assuré par, operado por, operato da
     uitgevoerd door`,
@@ -33,9 +36,9 @@ const JOURNEY_LABELS = {
     vettore, luchtvaartmaatschappij, maatschappij, vervoerder`,
   seat: `seat, seats, berth, sitz, sitze, sitzplatz, sitzplätze, platz, plätze, pl, siège, sièges
     place, places, asiento, asientos, plaza, plazas, assento, assentos, lugar, lugares, poltrona
-    posto, posti, stoel, stoelen, stoelnummer, zitplaats, zitplaatsen, plaats, plaatsen, sedadla`,
+    posto, posti, stoel, stoelen, stoelnummer, zitplaats, zitplaatsen, plaats, plaatsen, sedadla, místo, miejsce, plats, plads`,
   coach: `coach, carriage, car, wagon, wagen, wg, voiture, voit, coche, vagón, carruagem, vagão
-    carrozza, carr, rijtuig, vůz`,
+    carrozza, carr, rijtuig, vůz, vagn, vogn`,
   baggage: `baggage, bag, bags, luggage, baggage allowance, allowance, gepäck, freigepäck
     aufgabegepäck, handgepäck, gepäckstück, gepäckstücke, koffer, bagage, bagages, franchise
     equipaje, maleta, maletas, bagagem, bagagens, mala, malas, bagaglio, bagagli, ruimbagage
@@ -44,9 +47,9 @@ const JOURNEY_LABELS = {
 
 const STAY_AND_RENTAL_LABELS = {
   checkIn: `check in, checkin, checking in, anreise, anreisetag, anreisedatum, einchecken, entrada
-    enregistrement, inchecken, incheckdatum`,
+    enregistrement, inchecken, incheckdatum, aankomstdag, entrar`,
   checkOut: `check out, checkout, checking out, abreise, abreisetag, abreisedatum, auschecken
-    uitchecken, uitcheckdatum`,
+    uitchecken, uitcheckdatum, vertrekdag, salir`,
   stay: `stay, dates, period, aufenthalt, zeitraum, reisezeitraum, séjour, période, estancia, fechas
     estadia, estada, datas, periodo, soggiorno, verblijf`,
   hotel: `hotel, property, accommodation, lodging, unterkunft, hotelname, établissement
@@ -83,11 +86,11 @@ const BOOKING_LABELS = {
     bevestigingscode, referentie, bokningsreferens
     bokningsnummer`,
   booking: `booking, reservation, itinerary, order, trip, buchung, reservierung, auftrag
-    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido, compra, reservación, contrat
+    buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido, compra, reservación, contrat, res nr, res no
     itinerario, prenotazione, ordine, boeking, reservering, boekingsbevestiging, ordernummer
     bestelnummer, bokning`,
   ticket: `ticket, tickets, e ticket, eticket, voucher, ticketnummer, fahrkarte, billet, billete
-    bilhete, biglietto, jízdenka`,
+    bilhete, biglietto, jízdenka, jízdenka č, bilet`,
   traveler: `passenger, passengers, pax, traveler, travelers, traveller, travellers, guest, guests
     driver, renter, occupant, reservation holder, booked by, booked for, prepared for, reserved for, who's going, passagier
     passagiere, fluggast, fluggäste, fahrgast, reisende, reisender, teilnehmer, gast, gäste, gastname, fahrer
@@ -97,7 +100,7 @@ const BOOKING_LABELS = {
     passageiros, viajante, viajantes, hóspede, hóspedes, condutor, motorista, passeggero
     passeggeri, viaggiatore, viaggiatori, ospite, ospiti, conducente, guidatore, intestatario
     passagiers, passagiersnaam, reiziger, reizigers, gasten, hoofdgast, bestuurder
-    hoofdbestuurder, resenärer`,
+    hoofdbestuurder, passagierinformationen, passagierdaten, resenärer`,
   givenName: 'first name, given name, vorname, prénom, voornaam',
   surname: `last name, surname, family name, nachname, nom de famille, apellido, apellidos, apelido
     sobrenome, cognome, achternaam`,

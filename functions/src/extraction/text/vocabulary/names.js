@@ -65,7 +65,7 @@ export const SENTENCE_WORDS = `you, your, we, our, us, is, are, was, has, have, 
   confirmation, cancelled, canceled, booking, booked, reservation, reserved, details, information
   policy, terms, conditions, price, total, payment, paid, ticket, tickets, fare, class, economy
   business, standard, direct, nonstop, duration, included, free, only, customer, member, team
-  website, online, app, overview, summary, amenities, policies, rules, directions, hosted
+  website, online, app, card, carte, karte, tarjeta, cartão, costo, overview, summary, amenities, policies, rules, directions, hosted
   übersicht,  ticketing, informatie, informationen, informations, información, informações
   informazioni, sie, ihr, ihre, ihren, ihrer, dein, deine, wir, uns, ist, sind, wurde, wird
   hat, bitte, danke, dank, für, mit, nicht, jetzt, hier, bestätigt, bestätigung, storniert, buchung
