@@ -29,6 +29,7 @@ const ROWS_BY_KIND = {
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 50 };
 
+const findOverviewIndex = (rows) => rows.findIndex(({ kind }) => kind === 'overview');
 const getRowKey = ({ key }) => key;
 const getRowType = ({ kind, booking, side }) =>
   kind === 'entry' ? `${booking.type}:${side}` : kind;
@@ -41,7 +42,7 @@ export function TimelineList({ view, now, overview, filter }) {
   const today = getDeviceDate(now);
   const rows = useMemo(() => buildTimelineRows(view, today), [view, today]);
   const days = useMemo(() => listTimelineDays(view.trip, rows), [view.trip, rows]);
-  const [openingIndex] = useState(() => rows.findIndex(({ kind }) => kind === 'overview'));
+  const [openingIndex] = useState(() => findOverviewIndex(rows));
   const [selectedDate, setSelectedDate] = useState(
     () => rows.slice(openingIndex).find(({ date }) => date)?.date,
   );
@@ -61,9 +62,10 @@ export function TimelineList({ view, now, overview, filter }) {
   const scrollToDate = useLatestCallback((date) => {
     isSelectionPinnedRef.current = true;
     setSelectedDate(date);
-    const index = findDayIndex(rows, date);
+    const dayIndex = findDayIndex(rows, date);
+    const index = date === today ? findOverviewIndex(rows) : dayIndex;
     const animated = !isMotionReduced;
-    if (index < 0) listRef.current.scrollToEnd({ animated });
+    if (dayIndex < 0) listRef.current.scrollToEnd({ animated });
     else listRef.current.scrollToIndex({ index, animated });
   });
 

@@ -17,9 +17,14 @@ export function UpNextSummary({ view, now }) {
       <IconTile name={icon} color={phase === 'cancelled' ? colors.danger : color} size={40} />
       <Column isFlexible gap={1}>
         <Text style={styles.headline}>{countdown}</Text>
-        <Text variant="caption" numberOfLines={2}>
-          {joinFacts(subject, ...facts.map(({ label, value }) => `${label}\u00A0${value}`))}
+        <Text variant="caption" color={colors.text} numberOfLines={1}>
+          {subject}
         </Text>
+        {facts.length > 0 && (
+          <Text variant="caption" numberOfLines={2}>
+            {joinFacts(...facts.map(({ label, value }) => `${label} ${value}`))}
+          </Text>
+        )}
       </Column>
     </Row>
   );
