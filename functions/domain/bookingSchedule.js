@@ -1,25 +1,6 @@
-import { getLocalEnd, getLocalStart, UNKNOWN_TIME_ZONE } from './booking.js';
+import { getLocalEnd, getLocalStart } from './booking.js';
 import { getCurrentFlightStatus, getExpectedTimes } from './flightStatus.js';
-import { getDaysBetween, isTimeZone, MINUTE_MS, toLocal } from './time.js';
-
-// Looking a zone up is slow, and a trip repeats few zones.
-const displayZonesByName = new Map();
-
-/** The security rules check only the syntax of a zone name, so a stored one may be unknown. */
-function getDisplayZone(timeZone) {
-  if (!displayZonesByName.has(timeZone)) {
-    const isKnown = Boolean(timeZone) && isTimeZone(timeZone);
-    displayZonesByName.set(timeZone, isKnown ? timeZone : UNKNOWN_TIME_ZONE);
-  }
-  return displayZonesByName.get(timeZone);
-}
-
-function replaceUnknownZones(booking) {
-  const startTz = getDisplayZone(booking.startTz);
-  const endTz = getDisplayZone(booking.endTz);
-  const isUnchanged = startTz === booking.startTz && endTz === booking.endTz;
-  return isUnchanged ? booking : { ...booking, startTz, endTz };
-}
+import { getDaysBetween, MINUTE_MS, toLocal } from './time.js';
 
 function buildEndpoint(bookedLocal, bookedAt, expectedAt, timeZone) {
   if (!bookedLocal) return null;
@@ -46,8 +27,7 @@ function buildEndpoint(bookedLocal, bookedAt, expectedAt, timeZone) {
  * status changed the time, `replacedTime` and `isLate`. `status` is null unless `storedStatus` was
  * fetched for this flight.
  */
-export function getBookingSchedule(storedBooking, storedStatus) {
-  const booking = replaceUnknownZones(storedBooking);
+export function getBookingSchedule(booking, storedStatus) {
   const { startAt, startTz, endAt, endTz, cancelledAt } = booking;
   const status = getCurrentFlightStatus(booking, storedStatus);
   const expected = status ? getExpectedTimes(booking, status) : booking;

@@ -8,14 +8,17 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-function getZone(timeZone) {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) throw new RangeError(`Unknown timeZone: ${timeZone}`);
-  return zone;
+// Moment normalizes the name on every lookup, which is slow, and a trip repeats few zones.
+const zonesByName = new Map();
+
+/** Returns null for an unknown name. */
+function findZone(timeZone) {
+  if (!zonesByName.has(timeZone)) zonesByName.set(timeZone, moment.tz.zone(timeZone ?? ''));
+  return zonesByName.get(timeZone);
 }
 
 export function isTimeZone(timeZone) {
-  return moment.tz.zone(timeZone) !== null;
+  return findZone(timeZone) !== null;
 }
 
 /** Zone names used in one ISO2 country. */
@@ -23,9 +26,12 @@ export function listCountryTimeZones(countryIso2) {
   return moment.tz.zonesForCountry(countryIso2) ?? [];
 }
 
-/** Minutes east of UTC at `instant`. */
+/**
+ * Minutes east of UTC at `instant`. An unknown zone reads as UTC, because a stored booking must
+ * still be shown when it names a zone that only a later release knows.
+ */
 export function getUtcOffsetMinutes(instant, timeZone) {
-  return 0 - getZone(timeZone).utcOffset(Date.parse(instant));
+  return 0 - (findZone(timeZone)?.utcOffset(Date.parse(instant)) ?? 0);
 }
 
 /**
@@ -33,8 +39,10 @@ export function getUtcOffsetMinutes(instant, timeZone) {
  * saving moves forward; a repeated time takes its first occurrence.
  */
 export function toInstant(date, time, timeZone) {
+  const zone = findZone(timeZone);
+  if (!zone) throw new RangeError(`Unknown timeZone: ${timeZone}`);
   const wallClockMs = Date.parse(`${date}T${time}:00Z`);
-  return new Date(wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS).toISOString();
+  return new Date(wallClockMs + zone.parse(wallClockMs) * MINUTE_MS).toISOString();
 }
 
 /** Returns the wall-clock `{ date, time }` of `instant` in `timeZone`. */

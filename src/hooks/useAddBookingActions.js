@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfig } from './useApp.js';
 import { useCopyText } from './useCopyText.js';
+import { useForwardingAddress } from './useForwardingAddress.js';
 
 /** The three ways to add a booking to `trip`, as ListRow props. */
-export function useAddBookingActions({ id: tripId, inboxAlias }) {
+export function useAddBookingActions(trip) {
+  const tripId = trip.id;
   const navigation = useNavigation();
-  const { mailDomain } = useConfig();
+  const address = useForwardingAddress(trip);
   const copyText = useCopyText();
 
   function showForwardingAddress() {
-    if (inboxAlias) copyText(`${inboxAlias}@${mailDomain}`, 'Forwarding address');
+    if (address) copyText(address, 'Forwarding address');
     navigation.navigate('ImportInbox', { tripId });
   }
 

@@ -17,7 +17,7 @@ import { Text } from '../base/Text.js';
 const SOURCE_NAMES = { email: 'Email', photo: 'Photo', manual: 'Manual entry' };
 
 function formatZone({ timeZone }) {
-  if (timeZone === UNKNOWN_TIME_ZONE) return 'Not known';
+  if (!timeZone || timeZone === UNKNOWN_TIME_ZONE) return 'Not known';
   return timeZone.split('/').at(-1).replaceAll('_', ' ');
 }
 

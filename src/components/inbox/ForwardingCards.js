@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useConfig } from '../../hooks/useApp.js';
+import { useForwardingAddress } from '../../hooks/useForwardingAddress.js';
 import { useProfile } from '../../hooks/useUser.js';
 import { colors, gradients, MIN_TARGET_SIZE } from '../../styles/tokens.js';
 import { Banner } from '../base/Banner.js';
@@ -20,16 +20,16 @@ function describeSenders({ email, senderAddresses }) {
 /** The trip's forwarding address, and the user's addresses that it accepts mail from. */
 export function ForwardingCards({ trip }) {
   const navigation = useNavigation();
-  const { mailDomain } = useConfig();
+  const address = useForwardingAddress(trip);
   const profile = useProfile();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_ADDRESS;
   return (
     <Column gap={6}>
-      {trip.inboxAlias ? (
+      {address ? (
         <CopyCard
           label="Forward bookings to"
           subject="Forwarding address"
-          value={`${trip.inboxAlias}@${mailDomain}`}
+          value={address}
           gradient={gradients.accentCard}
           valueStyle={isNarrow && styles.narrowAddress}
         />
