@@ -127,11 +127,9 @@ export async function ensurePreview() {
 }
 
 /** Runs a command to its end and resolves to its exit code. */
-export async function runCommand(command, commandArguments) {
-  const [exitCode] = await once(
-    spawnChild(command, commandArguments, { stdio: 'inherit' }),
-    'close',
-  );
+export async function runCommand(command, commandArguments, environment) {
+  const options = { stdio: 'inherit', env: { ...SERVICE_ENVIRONMENT, ...environment } };
+  const [exitCode] = await once(spawnChild(command, commandArguments, options), 'close');
   return exitCode ?? 1;
 }
 
