@@ -2,6 +2,7 @@ import { collection, getDocsFromServer, query, where } from 'firebase/firestore'
 import { fromSnapshot } from '../../functions/domain/documents.js';
 import { isInStatusWindow } from '../../functions/domain/flightStatus.js';
 import { listReminders } from '../../functions/domain/reminders.js';
+import { resetFirestoreConnection } from './listeners.js';
 import { notifyNewAlerts, scheduleReminders } from './localNotifications.js';
 import { createUserCache } from './persistence.js';
 import { throwServiceError } from './serviceError.js';
@@ -42,6 +43,8 @@ export async function runBackgroundCheck({ firebase, device, notifications }) {
   const now = new Date(device.getDeviceTime()).toISOString();
   const hasSignedOut = () => firebase.auth.currentUser?.uid !== userId;
 
+  // A suspended app's connection is stale, or closed if the app was offline when it was suspended.
+  await resetFirestoreConnection(firebase, true);
   const alerts = await fetchDocuments(buildAlertsQuery(firebase, userId));
   if (hasSignedOut()) return;
   await notifyNewAlerts({ cache, notifications, alerts, now });

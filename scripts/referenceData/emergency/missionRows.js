@@ -10,6 +10,8 @@ const MIN_AIRPORT_RANK = 2;
 
 // A name that the app cannot compose from the kind. Example: "Taipei Representative Office".
 const DISTINCTIVE_NAME = /\b(office|mission|delegation|institute|nunciature|interests)\b/i;
+// Example: the "Address:" of "Address:, 28 Main Street".
+const ADDRESS_LABEL = /^(\w+ )?Address:/i;
 const LATIN_TEXT = /^[\p{Script=Latin}\P{L}]+$/u;
 
 const majorAirports = listAirports().filter(({ rank }) => rank >= MIN_AIRPORT_RANK);
@@ -31,6 +33,15 @@ function formatPhone(e164) {
   return grouped.replaceAll(' ', '') === e164 ? grouped : e164;
 }
 
+/** Drops a leading label, and empty or repeated parts. */
+function cleanAddress(address) {
+  const parts = address
+    .replace(ADDRESS_LABEL, '')
+    .split(',')
+    .map((part) => part.trim());
+  return parts.filter((part, index) => part && part !== parts[index - 1]).join(', ');
+}
+
 function toScaledCoordinate(text) {
   return text ? Math.round(Number(text) * COORDINATE_SCALE) : null;
 }
@@ -45,7 +56,7 @@ export function toGovernmentRow(row) {
     formatPhone(row.phone_e164),
     row.phone_region,
     formatPhone(row.emergency_phone_e164),
-    row.address,
+    cleanAddress(row.address),
     row.as_of,
     SOURCES[row.source].name,
   ];

@@ -8,7 +8,7 @@ export const SOURCES = {
   new_zealand: { name: 'New Zealand MFAT', isGovernment: true },
   united_kingdom_2018: { name: 'GOV.UK', isGovernment: true },
   united_states: { name: 'US Department of State', isGovernment: true },
-  openstreetmap: { name: '© OpenStreetMap contributors', date: '2026-10-13' },
+  openstreetmap: { name: '©\u00a0OpenStreetMap contributors', date: '2026-10-13' },
   wikidata: { name: 'Wikidata', date: '2024-08-30' },
   wikipedia: { name: 'Wikipedia', date: '2025-07-02' },
 };

@@ -49,7 +49,7 @@ export function EmergencyNumbers({ countryIso2, today }) {
         <>
           {renderServices(ServiceRow)}
           <Text variant="caption" style={styles.note}>
-            No general number is listed. Call the service you need.
+            No general number. Call the service you need.
           </Text>
         </>
       )}

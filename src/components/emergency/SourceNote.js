@@ -6,7 +6,7 @@ import { Icon } from '../base/Icon.js';
 import { Row } from '../base/Layout.js';
 import { Text } from '../base/Text.js';
 
-function describeStanding(entry, today) {
+function describeVerification(entry, today) {
   const date = entry.verifiedAt ? formatDate(entry.verifiedAt, 'd MMM yyyy') : null;
   if (isOutdated(entry, today)) {
     const text = `${date ? `From ${date}` : 'Undated'}, may have changed`;
@@ -25,7 +25,7 @@ function describeSources({ sources }) {
 
 /** The date and sources of an entry, and whether it can be called verified. */
 export function SourceNote({ entry, today, style }) {
-  const { icon, color, text } = describeStanding(entry, today);
+  const { icon, color, text } = describeVerification(entry, today);
   return (
     <Row gap={6} style={[styles.note, style]}>
       <Icon name={icon} size={15} color={color} style={styles.icon} />
