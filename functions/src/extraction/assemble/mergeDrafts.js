@@ -115,20 +115,20 @@ function mergeBarcodes(drafts, travelers) {
 export function mergeDrafts(drafts) {
   const [{ type, source, details: firstDetails }] = drafts;
   const doubtfulFields = [];
-  const choose = (field, getValue) => {
+  const chooseField = (field, getValue) => {
     const choice = chooseValue(drafts, field, getValue);
     if (choice.isDoubtful) doubtfulFields.push(field);
     return choice.value;
   };
   const chooseMoment = (key) => ({
-    date: choose(key, (draft) => draft[key].date),
-    time: choose(`${key}Time`, (draft) => draft[key].time),
+    date: chooseField(key, (draft) => draft[key].date),
+    time: chooseField(`${key}Time`, (draft) => draft[key].time),
     timeZone: drafts.map((draft) => draft[key].timeZone).find(Boolean),
   });
   const chooseDetail = (field) =>
     field === 'seats'
       ? mergeLists(drafts, (draft) => draft.details.seats, Object.is)
-      : choose(field, (draft) => draft.details[field]);
+      : chooseField(field, (draft) => draft.details[field]);
   const travelers = mergeTravelers(drafts);
   const isCancelled = drafts.some((draft) => draft.isCancelled && !draft.isSupplement);
   if (isCancelled && drafts.some((draft) => draft.source === 'markup' && !draft.isCancelled)) {
@@ -136,7 +136,7 @@ export function mergeDrafts(drafts) {
   }
   return createDraft(type, {
     source,
-    confirmationCode: choose('confirmationCode', (draft) => draft.confirmationCode),
+    confirmationCode: chooseField('confirmationCode', (draft) => draft.confirmationCode),
     start: chooseMoment('start'),
     end: chooseMoment('end'),
     details: Object.fromEntries(

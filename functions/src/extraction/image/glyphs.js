@@ -20,21 +20,28 @@ const SURROUND_QUANTILES = [
 ];
 const TEXT_CONTRAST_RANK = 40;
 
-/** Replaces each tile by `combine` (Math.max or Math.min) of the tiles within `radius`. */
-function filterTiles(tiles, radius, combine) {
-  const { width, height } = tiles;
-  const filterAxis = (input, stride, getPosition, length) =>
-    input.map((value, index) => {
-      const position = getPosition(index);
-      const lastOffset = Math.min(radius, length - 1 - position);
-      let result = value;
-      for (let offset = -Math.min(radius, position); offset <= lastOffset; offset += 1) {
-        result = combine(result, input[index + offset * stride]);
+/** Takes the maximum within `radius` along each row, and returns the result transposed. */
+function dilateRows({ width, height, pixels }, radius) {
+  const output = createImage(height, width);
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1) {
+      const lastIndex = y * width + Math.min(width - 1, x + radius);
+      let maximum = 0;
+      for (let index = y * width + Math.max(0, x - radius); index <= lastIndex; index += 1) {
+        if (pixels[index] > maximum) maximum = pixels[index];
       }
-      return result;
-    });
-  const rows = filterAxis(tiles.pixels, 1, (index) => index % width, width);
-  return { ...tiles, pixels: filterAxis(rows, width, (index) => (index / width) | 0, height) };
+      output.pixels[x * height + y] = maximum;
+    }
+  }
+  return output;
+}
+
+function dilateImage(image, radius) {
+  return dilateRows(dilateRows(image, radius), radius);
+}
+
+function erodeImage(image, radius) {
+  return invertImage(dilateImage(invertImage(image), radius));
 }
 
 /** The mean and the minimum of each tile. */
@@ -58,9 +65,8 @@ function summarizeTiles({ width, height, pixels }) {
 function thresholdDarkPixels(image) {
   const { means, minima } = summarizeTiles(image);
   // A morphological closing removes strokes but keeps the edges of paper, bands and shadows.
-  const dilated = filterTiles(means, BACKGROUND_RADIUS, Math.max);
-  const background = filterTiles(dilated, BACKGROUND_RADIUS, Math.min).pixels;
-  const ink = filterTiles(minima, INK_RADIUS, Math.min).pixels;
+  const background = erodeImage(dilateImage(means, BACKGROUND_RADIUS), BACKGROUND_RADIUS).pixels;
+  const ink = erodeImage(minima, INK_RADIUS).pixels;
   const thresholds = background.map((level, index) =>
     Math.max(0, level - Math.max(MIN_CONTRAST, 0.45 * (level - ink[index]))),
   );

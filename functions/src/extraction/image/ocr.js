@@ -10,24 +10,21 @@ const ALPHANUMERIC = /[\p{L}\p{N}]/u;
 
 const workerPromisesByModel = new Map();
 
-function getWorker(model) {
-  if (!workerPromisesByModel.has(model)) {
-    // Without `langPath`, the library downloads its model from a CDN.
-    const options = { langPath: model.langPath, cacheMethod: 'none' };
-    workerPromisesByModel.set(model, createWorker(model.code, OEM.LSTM_ONLY, options));
-  }
-  return workerPromisesByModel.get(model);
+async function startWorker({ code, langPath }) {
+  // Without `langPath`, the library downloads its model from a CDN.
+  const worker = await createWorker(code, OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
+  await worker.setParameters({ tessedit_do_invert: '0', user_defined_dpi: '300' });
+  return worker;
 }
 
 async function recognizeWithModel(model, image, isShort) {
-  const worker = await getWorker(model);
-  const parameters = {
-    // Line finding discards one or two characters, such as a coach number.
+  if (!workerPromisesByModel.has(model)) workerPromisesByModel.set(model, startWorker(model));
+  const worker = await workerPromisesByModel.get(model);
+  // Line finding discards one or two characters, such as a coach number.
+  await worker.setParameters({
     tessedit_pageseg_mode: isShort ? PSM.SINGLE_CHAR : PSM.SINGLE_LINE,
-    tessedit_do_invert: '0',
-    user_defined_dpi: '300',
-  };
-  const { data } = await worker.recognize(encodePgm(image), parameters, { blocks: true });
+  });
+  const { data } = await worker.recognize(encodePgm(image), {}, { blocks: true });
   const text = data.text.trim();
   const words = (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)

@@ -7,7 +7,9 @@ export function createImage(width, height, fillValue = WHITE) {
 }
 
 export function invertImage(image) {
-  return { ...image, pixels: image.pixels.map((value) => WHITE - value) };
+  const pixels = new Uint8Array(image.pixels);
+  for (let index = 0; index < pixels.length; index += 1) pixels[index] = WHITE - pixels[index];
+  return { ...image, pixels };
 }
 
 /** Encodes `image` as a binary PGM file. */

@@ -29,13 +29,14 @@ const VALUE_LIKE = /[A-Z]{3}|\d[\dA-Z:]|\p{L}{4}/u;
 const EDGE_NOISE = /^[|_—‘'"„\s]+|[|_—‘'"\s]+$/g;
 
 /** The mean confidence on the few segments whose length is nearest to that of a short phrase. */
-async function probeConfidence(segments, render) {
+async function probeConfidence(segments, renderCrop) {
   const getDistance = (segment) => Math.abs(segment.letterCount - PROBE_LETTER_COUNT);
   const probes = segments
     .toSorted((first, second) => getDistance(first) - getDistance(second))
     .slice(0, PROBE_SEGMENT_COUNT);
   let confidenceSum = 0;
-  for (const segment of probes) confidenceSum += (await recognizeLine(render(segment))).confidence;
+  for (const segment of probes)
+    confidenceSum += (await recognizeLine(renderCrop(segment))).confidence;
   return confidenceSum / PROBE_SEGMENT_COUNT;
 }
 
@@ -54,24 +55,24 @@ function partitionSegments(segments, textContrast) {
 }
 
 /** Tries the four directions, most likely first, until one reads well. */
-async function findUprightSegments(findInDirection, angle, render) {
+async function findUprightSegments(findInDirection, angle, renderCrop) {
   let best = { confidence: MIN_CONFIDENCE, segments: { distinct: [], others: [] } };
   for (const turnCount of QUARTER_TURN_COUNTS) {
     const segments = findInDirection(angle + (turnCount * Math.PI) / 2);
-    const confidence = await probeConfidence(segments.distinct, render);
+    const confidence = await probeConfidence(segments.distinct, renderCrop);
     if (confidence > best.confidence) best = { confidence, segments };
     if (confidence >= CERTAIN_CONFIDENCE) break;
   }
   return best.segments;
 }
 
-async function recognizeSegments(segments, render) {
+async function recognizeSegments(segments, renderCrop) {
   const longestFirst = segments.toSorted((a, b) => b.letterCount - a.letterCount);
   const lines = [];
   for (const segment of longestFirst.slice(0, MAX_SEGMENT_COUNT)) {
     const { left, top, right, bottom } = segment.bounds;
     const isShort = right - left <= MAX_SHORT_TEXT_ASPECT_RATIO * (bottom - top);
-    const line = await recognizeLineCarefully(render(segment), { isShort });
+    const line = await recognizeLineCarefully(renderCrop(segment), { isShort });
     const text = line.text.replace(EDGE_NOISE, '');
     const minConfidence = WORD_LIKE.test(text) ? MIN_CONFIDENCE : MIN_SHORT_TEXT_CONFIDENCE;
     if (line.confidence >= minConfidence) lines.push({ ...line, ...segment, text });
@@ -112,25 +113,25 @@ function toTextBox({ text, words, bounds, cropBounds }, getLevelY) {
  * `{ text, words, left, top, width, height }` for each segment, in upright coordinates.
  */
 export async function recognizeText({ image, preview, glyphs, angle }) {
-  const render = (segment) => renderSegment(segment, image, image.width / preview.width);
+  const renderCrop = (segment) => renderSegment(segment, image, image.width / preview.width);
   const textContrast = getTextContrast(glyphs);
   const findInDirection = (direction) =>
     partitionSegments(findSegments(glyphs, preview.width, direction), textContrast);
-  const { distinct, others } = await findUprightSegments(findInDirection, angle, render);
-  const distinctLines = await recognizeSegments(distinct, render);
+  const { distinct, others } = await findUprightSegments(findInDirection, angle, renderCrop);
+  const distinctLines = await recognizeSegments(distinct, renderCrop);
   const area = getTextArea(distinctLines);
   const shortSegments = others.filter(
     (segment) => !isFaint(segment, textContrast) && isNearArea(segment, area, SEARCH_MARGIN),
   );
   const strongLines = [
     ...distinctLines,
-    ...(await recognizeSegments(shortSegments, render)),
+    ...(await recognizeSegments(shortSegments, renderCrop)),
   ].filter((line) => isPartOfTicket(line, area));
   const fullArea = mergeBounds(strongLines.map((line) => line.bounds));
   const faintSegments = others.filter(
     (segment) => isFaint(segment, textContrast) && isNearArea(segment, fullArea, TEXT_AREA_MARGIN),
   );
-  const lines = [...strongLines, ...(await recognizeSegments(faintSegments, render))];
+  const lines = [...strongLines, ...(await recognizeSegments(faintSegments, renderCrop))];
   const getLevelY = fitLeveler(lines.flatMap((line) => line.baselinePoints));
   return lines.map((line) => toTextBox(line, getLevelY));
 }

@@ -1,8 +1,8 @@
 // A segment is a run of glyphs on one line without a wide gap: a label, a value or a sentence.
 import {
-  createImage,
   createProjection,
   cropRotated,
+  enlargeImage,
   getBounds,
   invertImage,
   mergeBounds,
@@ -19,6 +19,9 @@ const CROP_PADDING = 0.22;
 const MAX_CONTRAST_RATIO = 2.5;
 const RECENT_LETTER_COUNT = 5;
 const MIN_SLOPE_LETTER_COUNT = 12;
+const LEVEL_SAMPLE_STRIDE = 3;
+const INK_QUANTILE = 0.02;
+const PAPER_QUANTILE = 0.65;
 // In pixels of the image that the recognizer receives.
 const OUTPUT_TEXT_HEIGHT = 34;
 const OUTPUT_MARGIN = 12;
@@ -130,29 +133,36 @@ export function findSegments(glyphs, imageWidth, angle) {
     });
 }
 
-/** Stretches each column between the local paper and ink levels, and adds a white margin. */
-function normalizeContrast({ width, height, pixels }) {
-  const columnMaxima = new Uint8Array(width);
-  pixels.forEach((value, index) => {
-    columnMaxima[index % width] = Math.max(columnMaxima[index % width], value);
-  });
-  const paperLevels = columnMaxima.map((_, x) => {
-    const window = columnMaxima.slice(Math.max(0, x - height / 4), x + height / 4 + 1).sort();
+/** The brightness of the paper in each column, which a shadow changes along a line. */
+function listPaperLevels({ width, height, pixels }) {
+  const maxima = new Uint8Array(width);
+  for (let index = 0; index < pixels.length; index += 1) {
+    maxima[index % width] = Math.max(maxima[index % width], pixels[index]);
+  }
+  return maxima.map((_, x) => {
+    const window = maxima.slice(Math.max(0, x - height / 4), x + height / 4 + 1).sort();
     return Math.max(1, window[window.length >> 1]);
   });
-  const ratios = Float32Array.from(pixels, (value, index) => value / paperLevels[index % width]);
-  const sortedRatios = ratios.toSorted();
-  const inkRatio = sortedRatios[Math.floor(ratios.length * 0.02)];
-  const paperRatio = sortedRatios[Math.floor(ratios.length * 0.65)];
+}
 
-  const output = createImage(width + 2 * OUTPUT_MARGIN, height + 2 * OUTPUT_MARGIN);
-  ratios.forEach((ratio, index) => {
-    const level = (WHITE * (ratio - inkRatio)) / (paperRatio - inkRatio || 1);
-    const y = Math.floor(index / width) + OUTPUT_MARGIN;
-    const x = (index % width) + OUTPUT_MARGIN;
-    output.pixels[y * output.width + x] = Math.min(WHITE, Math.max(0, level));
-  });
-  return output;
+/** Stretches the levels between ink and paper to black and white, and adds a white margin. */
+function normalizeContrast(image) {
+  const { width, height, pixels } = image;
+  const paperLevels = listPaperLevels(image);
+  const levels = new Uint8ClampedArray(pixels.length);
+  for (let index = 0; index < pixels.length; index += 1) {
+    levels[index] = (WHITE * pixels[index]) / paperLevels[index % width];
+  }
+  const sortedLevels = levels.filter((_, index) => index % LEVEL_SAMPLE_STRIDE === 0).sort();
+  const inkLevel = sortedLevels[Math.floor(sortedLevels.length * INK_QUANTILE)];
+  const paperLevel = sortedLevels[Math.floor(sortedLevels.length * PAPER_QUANTILE)];
+  for (let index = 0; index < levels.length; index += 1) {
+    levels[index] = (WHITE * (levels[index] - inkLevel)) / (paperLevel - inkLevel || 1);
+  }
+  return enlargeImage(
+    { width, height, pixels: levels },
+    { scaleX: 1, scaleY: 1, margin: OUTPUT_MARGIN },
+  );
 }
 
 /**

@@ -47,7 +47,7 @@ export function readLines(allLines, context, { needsFacts = true } = {}) {
   });
 }
 
-export function listTicketBarcodes(barcodes) {
+function listTicketBarcodes(barcodes) {
   return barcodes.filter(
     (barcode) => !isBoardingPass(barcode) && !WEB_ADDRESS.test(barcode.payload),
   );

@@ -20,7 +20,7 @@ function decodeText(bytes) {
 function extractEntries(content, isSelected, maxBytes) {
   let entryCount = 0;
   let totalBytes = 0;
-  const filter = ({ name, originalSize }) => {
+  const acceptEntry = ({ name, originalSize }) => {
     if (!isSelected(name)) return false;
     entryCount += 1;
     totalBytes += originalSize;
@@ -30,7 +30,7 @@ function extractEntries(content, isSelected, maxBytes) {
     return true;
   };
   try {
-    return unzipSync(content, { filter });
+    return unzipSync(content, { filter: acceptEntry });
   } catch (cause) {
     throw cause instanceof ExtractionError ? cause : new ExtractionError('part-damaged', { cause });
   }

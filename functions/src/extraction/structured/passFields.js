@@ -15,12 +15,12 @@ const MAX_FIELD_COUNT = 100;
 const KEY_WORD_BOUNDARY = /(?<=[a-z])(?=[A-Z])|[_.-]/g;
 
 function toField(rawField, section, translations, referenceDate) {
-  const translate = (name) => {
+  const translateProperty = (name) => {
     const text = getText(rawField, name) ?? '';
     return translations.get(text) ?? text;
   };
   const key = (getText(rawField, 'key') ?? '').replace(KEY_WORD_BOUNDARY, ' ');
-  const [label, value] = ['label', 'value'].map(translate);
+  const [label, value] = ['label', 'value'].map(translateProperty);
   const moment = parseIsoMoment(value, referenceDate);
   if (rawField?.ignoresTimeZone) delete moment.utcOffsetMinutes;
   return {
