@@ -1,13 +1,15 @@
 import { load } from 'cheerio/slim';
 import { layoutPlainText } from './plainTextLayout.js';
 
+// Example: a no-break space.
+const WHITESPACE = /\s+/g;
 const PAGE_WIDTH = 100;
 // Bounds the recursion. Elements nested deeper are not read.
 const MAX_DEPTH = 400;
 const SKIPPED_TAGS = new Set('head title script style svg template del s strike'.split(' '));
 const BLOCK_TAGS = new Set(
   `address article aside blockquote br caption center dd div dl dt fieldset footer form h1 h2 h3 h4
-   h5 h6 header hr li main nav ol p section table tbody td tfoot th thead ul`.split(/\s+/),
+   h5 h6 header hr li main nav ol p section table tbody td tfoot th thead ul`.split(WHITESPACE),
 );
 // Struck-through text is a value that no longer holds. Example: "display: none".
 const SKIPPED_STYLE = /display: ?none|line-through/i;
@@ -19,8 +21,6 @@ const BLOCK_STYLE = /display: ?block/i;
 const SOURCE_WHITESPACE = /[ \t\r\n]+/g;
 // Example: three no-break spaces that push a value away from its label.
 const CELL_GAP = /\s{3,}| \| /;
-// Example: a no-break space.
-const WHITESPACE = /\s+/g;
 
 /** Collects inline text and finished lines for the horizontal range `left` to `left + width`. */
 function createBox(left, width) {
@@ -76,6 +76,13 @@ function layoutChildren(node, box, page, depth) {
   }
 }
 
+function getPreformattedText(node, depth) {
+  if (node.name === 'br') return '\n';
+  if (node.type === 'text') return node.data;
+  const children = depth > MAX_DEPTH ? [] : (node.children ?? []);
+  return children.map((child) => getPreformattedText(child, depth + 1)).join('');
+}
+
 function layoutNode(node, box, page, depth) {
   if (node.type === 'text') box.inlineText += node.data;
   if (!node.attribs || depth > MAX_DEPTH) return;
@@ -84,7 +91,7 @@ function layoutNode(node, box, page, depth) {
 
   if (node.name === 'pre') {
     endLine(box, page);
-    for (const line of layoutPlainText(page.getText(node))) box.lines.push(line);
+    for (const line of layoutPlainText(getPreformattedText(node, depth))) box.lines.push(line);
   } else if (node.name === 'tr' || ROW_STYLE.test(style)) {
     endLine(box, page);
     layoutRow(node, box, page, depth);
@@ -103,11 +110,9 @@ function layoutNode(node, box, page, depth) {
  * cell before it moves right.
  */
 export function layoutHtml(html) {
-  const $ = load(html);
-  const getText = (node) => $(node).find('br').replaceWith('\n').end().text();
-  const page = { lineCount: 0, getText };
+  const page = { lineCount: 0 };
   const box = createBox(0, PAGE_WIDTH);
-  layoutChildren($.root()[0], box, page, 0);
+  layoutChildren(load(html).root()[0], box, page, 0);
   endLine(box, page);
   return box.lines;
 }

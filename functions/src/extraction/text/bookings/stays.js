@@ -9,45 +9,49 @@ import { listStayPeriods } from './stayPeriods.js';
 
 const RIVAL_TOPICS = ['flight', 'train', 'car', 'unsupported'];
 const MAX_TIME_LINE_DISTANCE = 2;
+const MAX_TIME_GAP = 15;
+const MIN_TOPIC_SCORE = 2;
 
-function listTimesAfter(date) {
-  const { tokens } = date.cell;
-  const next = tokens[tokens.indexOf(date) + 1];
-  return date.kind === 'date' && next?.kind === 'time' ? [next] : [];
+function listTimesAfter(token) {
+  const isNext = ({ start }) => start >= token.end && start - token.end <= MAX_TIME_GAP;
+  return listBookingTokens([token.cell], 'time').filter(isNext);
+}
+
+function findTimeKind(time) {
+  const kind = findLabelKind(time, ['checkIn', 'checkOut']);
+  return kind ?? (time.role === 'departure' && time.cell.isProse ? 'checkOut' : undefined);
 }
 
 /** Returns the time beside `date`, or else one elsewhere with a label of `kind`. */
-function findTime(page, section, date, kind) {
+function findTime(page, usedTokens, section, date, kind) {
   const isOfOtherDay = ({ cell }) =>
     cell !== date.cell &&
     cell.tokens.some((token) => token.kind === 'date' && token.value !== date.value);
   const isNear = ({ cell }) =>
     Math.abs(cell.line.index - date.cell.line.index) <= MAX_TIME_LINE_DISTANCE;
   const labelledTimes = listBookingTokens(page.cells, 'time').filter(
-    (time) => findLabelKind(time, ['checkIn', 'checkOut']) === kind,
+    (time) => findTimeKind(time) === kind && !usedTokens.has(time),
   );
   // The time beside "Flight" is when the guest lands.
   const isOwn = (time) => isNear(time) && listTokens([time.cell], 'number').length === 0;
   const ownTimes = section ? section.times.filter(isOwn) : listTimesAfter(date);
-  const [first, second] = [...new Set([...ownTimes, ...labelledTimes])].filter(
-    (t) => !isOfOtherDay(t),
-  );
+  const first =
+    ownTimes.find((time) => !isOfOtherDay(time)) ??
+    labelledTimes.find((time) => !isOfOtherDay(time));
+  const [second] = first ? listTimesAfter(first) : [];
   // Of a window such as "07:00 - 11:00", check-in takes the start and check-out the end.
-  return (kind === 'checkOut' && second?.cell === first?.cell ? second : first)?.value;
+  return (kind === 'checkOut' && second && !second.role ? second : first)?.value;
 }
 
 function isStay(page, { range, sections, checkOut }) {
   const score = getTopicScore(page, range, 'hotel');
   const rivalScore = Math.max(...RIVAL_TOPICS.map((topic) => getTopicScore(page, range, topic)));
-  const hasCheckOutLabel =
-    sections?.end.marker.kind === 'checkOut' || findLabelKind(checkOut, ['checkOut']);
-  if (
-    !sections &&
-    !hasCheckOutLabel &&
-    countPageTopic(page, 'unsupported') >= Math.max(2, countPageTopic(page, 'hotel'))
-  )
-    return false;
-  return hasCheckOutLabel ? score * 2 >= rivalScore : score > rivalScore * 0.8 && score >= 2;
+  const endKind = sections?.end.marker.kind ?? findLabelKind(checkOut, ['checkOut']);
+  if (endKind === 'checkOut') return score * 2 >= rivalScore;
+  // A conference has a range of dates and a hotel too.
+  const isEvent =
+    !sections && countPageTopic(page, 'unsupported') >= Math.max(2, countPageTopic(page, 'hotel'));
+  return !isEvent && score >= MIN_TOPIC_SCORE && score > rivalScore * 0.8;
 }
 
 /** Returns the stays of `page` as `{ type, range, tokens, ...draft fields }`. */
@@ -60,8 +64,14 @@ export function readStays(page, usedTokens) {
       type: 'hotel',
       range,
       tokens: [checkIn, checkOut],
-      start: { date: checkIn.value, time: findTime(page, sections?.start, checkIn, 'checkIn') },
-      end: { date: checkOut.value, time: findTime(page, sections?.end, checkOut, 'checkOut') },
+      start: {
+        date: checkIn.value,
+        time: findTime(page, usedTokens, sections?.start, checkIn, 'checkIn'),
+      },
+      end: {
+        date: checkOut.value,
+        time: findTime(page, usedTokens, sections?.end, checkOut, 'checkOut'),
+      },
       details: { name, address: findAddress(page, range, cells) },
       locationHints: [page.subject.text],
       doubtfulFields: listDoubtfulFields({

@@ -36,6 +36,9 @@ function isTrain(page, leg) {
   if (leg.number?.weight === TRAIN_WEIGHTS.certain)
     return isAbout(page, leg, 'train', NUMBER_TOPIC_BONUS);
 
+  if (leg.isLenient || leg.departure.cell.isProse) {
+    return leg.weight >= PLACE_WEIGHTS.knownStation && isAbout(page, leg, 'train');
+  }
   // Without a number, a train that the small print mentions is not enough.
   const headings = [page.subject, page.sender, ...page.cells.filter((cell) => !cell.isProse)];
   const isAnnounced = countTopic(headings, 'train') > 0 || leg.weight >= PLACE_WEIGHTS.knownStation;
@@ -70,7 +73,9 @@ export function readTrains(page, usedTokens) {
     const nearbyOperator =
       findCarrierField(page, leg) ?? findOperator(listNearbyCells(page, leg.range, 1));
     const isRouteDoubtful =
-      leg.isDoubtful || leg.weight < PLACE_WEIGHTS.certain || (!leg.number && topicCount < 2);
+      leg.isDoubtful ||
+      leg.weight < PLACE_WEIGHTS.certain ||
+      (!leg.number && topicCount < 2 && !page.sender.topics.includes('train'));
     return {
       type: 'train',
       range: leg.range,

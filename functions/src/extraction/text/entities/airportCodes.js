@@ -39,8 +39,8 @@ function weighCode(page, word, fragmentWords, names) {
   if (names.some((name) => isOverlapping(name, word) && name.key.length > CODE_LENGTH)) return 0;
 
   const standsAlone = fragmentWords.every((other) => findWordAirport(other) || other.text === 'to');
-  if (standsAlone && !isLabelWord(word) && (page.hasMixedCase || !word.cell.isProse))
-    return airport.rank >= 2 ? AIRPORT_WEIGHTS.code : 1;
+  const standsOut = page.hasMixedCase || !(isLabelWord(word) || word.cell.isProse);
+  if (standsAlone && standsOut) return airport.rank >= 2 ? AIRPORT_WEIGHTS.code : 1;
   const minRank = page.hasMixedCase ? 2 : 3;
   const isWord = AMBIGUOUS_CODE_SET.has(word.text) || (word.cell.isProse && !page.hasMixedCase);
   return airport.rank >= minRank && !isWord ? AIRPORT_WEIGHTS.airport : 0;

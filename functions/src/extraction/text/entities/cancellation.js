@@ -10,7 +10,7 @@ const matchCancelled = createListMatcher(CANCELLED_PHRASES);
 const matchSubjectPhrases = createListMatcher(`${CANCELLED_PHRASES}, ${CANCELLATION_NOUNS}`);
 const matchConditions = createListMatcher(CONDITION_WORDS);
 
-function announces(cell, matchPhrases) {
+function hasAnnouncement(cell, matchPhrases) {
   return listSentences(cell)
     .map(listSpanWords)
     .some(
@@ -25,7 +25,7 @@ function announces(cell, matchPhrases) {
 export function isCancellation(page) {
   const openingCells = page.lines.slice(0, MAX_LINE_COUNT).flatMap((line) => line.cells);
   return (
-    announces(page.subject, matchSubjectPhrases) ||
-    openingCells.some((cell) => !cell.isSuperseded && announces(cell, matchCancelled))
+    hasAnnouncement(page.subject, matchSubjectPhrases) ||
+    openingCells.some((cell) => !cell.isSuperseded && hasAnnouncement(cell, matchCancelled))
   );
 }

@@ -15,22 +15,41 @@ const SHORT_YEAR = /[ '/-]{0,2}(?<shortYear>\d\d)(?![\da-z]|[:.]\d| ?[ap]\.?m\b|
 // Example: " - " or " au " between the two days of a range.
 const RANGE_SEPARATOR = / ?(?:[-–—]|to|bis(?: zum)?|au|al?|tot|t\/m) ?/;
 
+// Example: "2027-05-03".
+const ISO_DATE = /(?<!\d)(?<year>20\d\d)([-/.])(?<month>[01]?\d)\2(?<day>[0-3]?\d)(?!\d)/g;
+// Example: "May 3rd, 2027".
+const MONTH_DAY_YEAR = joinPatterns('\\b', MONTH, '[ -]?', DAY, '(?!\\d)', FULL_YEAR);
+// Example: "16 de mar. de 2026", "06MAY17" or "3 May".
+const DAY_MONTH = joinPatterns(
+  DAY,
+  '(?: de | of |[ /-])?',
+  MONTH,
+  '(?:',
+  FULL_YEAR,
+  '|',
+  SHORT_YEAR,
+  ')?',
+);
+// Example: "September 30".
+const MONTH_DAY = joinPatterns('\\b', MONTH, ' ?', DAY, '(?![\\d:a-z]|/\\d)');
+// Example: "03/05/2027", "2.7.17" or "2. 7. 2017".
+const NUMERIC_DATE =
+  /(?<![\d.])(?<first>[0-3]?\d)(?<separator>[/-]|\. ?)(?<second>[0-3]?\d)\k<separator>(?:(?<year>20\d\d)|(?<! )(?<shortYear>\d\d))(?![\d:]|[/.-]\d\d(?![./]\d))/g;
+// Example: "03.05." without a year.
+const DOTTED_DAY_MONTH = /(?<![\d.])(?<first>[0-3]\d)(?<separator>\.)(?<second>[01]\d)\.(?!\d)/g;
+// Example: "03/05" without a year.
+const SLASHED_DAY_MONTH = /(?<![\d/])(?<first>[0-3]\d)(?<separator>\/)(?<second>[0-3]\d)(?![\d/])/g;
+// The first pattern that matches a piece of text claims it.
 const DATE_PATTERNS = [
-  // Example: "2027-05-03".
-  /(?<!\d)(?<year>20\d\d)([-/.])(?<month>[01]?\d)\2(?<day>[0-3]?\d)(?!\d)/g,
-  // Example: "May 3rd, 2027".
-  joinPatterns('\\b', MONTH, '[ -]?', DAY, '(?!\\d)', FULL_YEAR),
-  // Example: "16 de mar. de 2026", "06MAY17" or "3 May".
-  joinPatterns(DAY, '(?: de | of |[ /-])?', MONTH, '(?:', FULL_YEAR, '|', SHORT_YEAR, ')?'),
-  // Example: "September 30".
-  joinPatterns('\\b', MONTH, ' ?', DAY, '(?![\\d:a-z]|/\\d)'),
-  // Example: "03/05/2027", "2.7.17" or "2. 7. 2017".
-  /(?<![\d.])(?<first>[0-3]?\d)(?<separator>[/-]|\. ?)(?<second>[0-3]?\d)\k<separator>(?:(?<year>20\d\d)|(?<! )(?<shortYear>\d\d))(?![\d:]|[/.-]\d\d(?![./]\d))/g,
-  // Example: "03.05." without a year.
-  /(?<![\d.])(?<first>[0-3]\d)(?<separator>\.)(?<second>[01]\d)\.(?!\d)/g,
-  // Example: "03/05" without a year.
-  /(?<![\d/])(?<first>[0-3]\d)(?<separator>\/)(?<second>[0-3]\d)(?![\d/])/g,
+  ISO_DATE,
+  MONTH_DAY_YEAR,
+  DAY_MONTH,
+  MONTH_DAY,
+  NUMERIC_DATE,
+  DOTTED_DAY_MONTH,
+  SLASHED_DAY_MONTH,
 ];
+
 // Example: "03.05", which is a date only under a label that says so.
 const SHORT_DATE = /^(?<first>[0-3]\d)(?<separator>[.-])(?<second>[01]\d)$/g;
 // Example: "27" or "Thu 27".

@@ -42,9 +42,9 @@ export function formatPersonName(text) {
   const { surname, givenName } = SURNAME_FIRST.exec(text)?.groups ?? {};
   const words = (surname ? `${givenName} ${surname}` : text).split(WORD_SEPARATOR).filter(Boolean);
   const isLowerCase = text === text.toLowerCase();
-  const capitalize = (word) => word.toLowerCase().replace(WORD_INITIAL, (c) => c.toUpperCase());
+  const capitalizeWord = (word) => word.toLowerCase().replace(WORD_INITIAL, (c) => c.toUpperCase());
   return words
-    .map((word) => (isLowerCase || word === word.toUpperCase() ? capitalize(word) : word))
+    .map((word) => (isLowerCase || word === word.toUpperCase() ? capitalizeWord(word) : word))
     .join(' ');
 }
 

@@ -12,7 +12,7 @@ const DIGIT = /\d/;
 // Example: ", " or ". " between two capitalized words.
 const RUN_BOUNDARY = /[,;:!?()"]|\. /;
 // Example: "confirmed." or "right?", but not an abbreviation such as "Intl.".
-const SENTENCE_END = /[!?]|\p{L}{5}\.(?: |$)|\d\.(?: \p{L}{2}|$)|\p{L}{3}\.$/u;
+const SENTENCE_END = /[!?]|\p{L}{5}\.(?:[ "”]|$)|\d\.(?: \p{L}{2}|$)|\p{L}{3}\.$/u;
 const MIN_PROSE_WORD_COUNT = 6;
 const PARTICLES = new Set(parsePhraseList(PLACE_PARTICLES));
 

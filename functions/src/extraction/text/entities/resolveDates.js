@@ -78,13 +78,13 @@ function scoreReading(tokens, dates, referenceDate) {
 function scoreConventions(page, tokens) {
   const numericParts = tokens.map(({ parts }) => parts).filter(({ separator }) => separator);
   const datedParts = numericParts.filter(({ year, shortYear }) => year ?? shortYear);
-  const contains = (pattern) => page.cells.some((cell) => pattern.test(cell.folded));
+  const hasPattern = (pattern) => page.cells.some((cell) => pattern.test(cell.folded));
   if (datedParts.some(({ month }) => month > 12)) return 10;
   if (numericParts.some(({ day, separator }) => day > 12 || separator !== '/')) return -10;
   return (
-    (contains(US_CONVENTION) ? 2.5 : 0) +
-    (contains(TWELVE_HOUR_CLOCK) ? 1 : -2) -
-    (contains(DAY_FIRST_CONVENTION) ? 2 : 0)
+    (hasPattern(US_CONVENTION) ? 2.5 : 0) +
+    (hasPattern(TWELVE_HOUR_CLOCK) ? 1 : -2) -
+    (hasPattern(DAY_FIRST_CONVENTION) ? 2 : 0)
   );
 }
 

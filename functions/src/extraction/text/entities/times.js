@@ -1,5 +1,5 @@
 import { findKind, findLabelKind } from '../page/labels.js';
-import { claimToken, listTokens, matchSpans } from '../page/spans.js';
+import { claimToken, isWholeCell, listTokens, matchSpans } from '../page/spans.js';
 
 // Example: "1h 30m", "2 hrs 01 mins", "3 Std. 5 Min." or "45 min".
 const DURATION =
@@ -35,6 +35,10 @@ function formatTime({ hour = '12', minute = '00', meridiem } = {}) {
   return hours < 24 ? `${String(hours).padStart(2, '0')}:${minute}` : undefined;
 }
 
+function matchCells(cells, pattern) {
+  return cells.flatMap((cell) => matchSpans(cell, pattern));
+}
+
 function claimMatches(spans) {
   for (const { groups, ...span } of spans) {
     const value = formatTime(groups);
@@ -49,7 +53,7 @@ function hasTimeLabel(span) {
 
 /** "2h05" is a duration on a page that prints its times as "07:45" or "07h45". */
 function listLetterTimes(cells, colonTimeCount) {
-  const spans = cells.flatMap((cell) => matchSpans(cell, LETTER_TIME));
+  const spans = matchCells(cells, LETTER_TIME);
   if (spans.length < colonTimeCount) return spans.filter(hasTimeLabel);
   const isPadded = spans.some(({ groups }) => groups.hour.startsWith('0'));
   return spans.filter(({ groups }) => !isPadded || groups.hour.length === 2);
@@ -57,13 +61,14 @@ function listLetterTimes(cells, colonTimeCount) {
 
 /** Adds `time` tokens ("HH:mm") and `duration` tokens to `cells`, whose dates are claimed. */
 export function claimTimes(cells) {
-  const match = (pattern) => cells.flatMap((cell) => matchSpans(cell, pattern));
-  for (const span of [...match(DURATION), ...match(UTC_OFFSET)]) {
+  for (const span of [...matchCells(cells, DURATION), ...matchCells(cells, UTC_OFFSET)]) {
     claimToken({ ...span, kind: 'duration' });
   }
-  claimMatches([COLON_TIME, MERIDIEM_TIME, WORDED_TIME, NOON].flatMap(match));
+  claimMatches(
+    [COLON_TIME, MERIDIEM_TIME, WORDED_TIME, NOON].flatMap((pattern) => matchCells(cells, pattern)),
+  );
   claimMatches(listLetterTimes(cells, listTokens(cells, 'time').length));
-  claimMatches(match(LETTER_HOUR));
+  claimMatches(matchCells(cells, LETTER_HOUR));
 }
 
 /**
@@ -75,12 +80,10 @@ export function claimBareTimes(cells) {
   const isInItineraryRow = ({ cell }) =>
     cell.line.cells.some(({ tokens }) => tokens.some(({ kind }) => kind !== 'time')) ||
     findKind(cell.line.cells[0].labels[0]?.values ?? [], ['departure', 'arrival']);
-  const match = (pattern) => cells.flatMap((cell) => matchSpans(cell, pattern));
-  const isWholeCell = ({ cell, start, end }) => end - start === cell.text.length;
-  const dottedTimes = match(DOTTED_TIME).filter((span) =>
+  const dottedTimes = matchCells(cells, DOTTED_TIME).filter((span) =>
     hasPlainTimes ? isWholeCell(span) && hasTimeLabel(span) : true,
   );
-  const compactTimes = match(COMPACT_TIME).filter((span) =>
+  const compactTimes = matchCells(cells, COMPACT_TIME).filter((span) =>
     hasPlainTimes
       ? isWholeCell(span) && hasTimeLabel(span)
       : hasTimeLabel(span) || isInItineraryRow(span),

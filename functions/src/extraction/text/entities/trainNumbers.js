@@ -1,6 +1,13 @@
 import { listAdjacentKinds } from '../page/labels.js';
 import { createListMatcher } from '../page/phrases.js';
-import { getSpanText, isWholeCell, listTokens } from '../page/spans.js';
+import {
+  getCellSpan,
+  getFoldedText,
+  getSpanText,
+  isWholeCell,
+  listSpanWords,
+  listTokens,
+} from '../page/spans.js';
 import { isWordCode, TRAIN_CATEGORIES } from '../vocabulary/serviceCodes.js';
 
 export const TRAIN_WEIGHTS = { certain: 1, unlisted: 0.5 };
@@ -10,6 +17,10 @@ const NUMBER_SIGN = /^ ?(?:n[or°]?\.? ?[°o]? ?|#)?$/;
 const SHORT_CATEGORY = /(?<![a-z\d.])(?<category>[a-z]{1,2}) ?$/;
 
 const matchCategories = createListMatcher(TRAIN_CATEGORIES);
+
+export function isTrainCategory(span) {
+  return matchCategories(listSpanWords(span))[0]?.key === getFoldedText(span);
+}
 
 function createNumber({ cell, end }, start, weight = TRAIN_WEIGHTS.certain) {
   return { start, value: cell.text.slice(start, end), weight };
@@ -36,8 +47,7 @@ function readCategorized(span, digitsStart) {
 function readSplit(span) {
   const { cell, groups } = span;
   if (!cell.left || groups.carrier || !isWholeCell(span)) return undefined;
-  const isCategory = matchCategories(cell.left.words)[0]?.key === cell.left.folded;
-  return isCategory
+  return isTrainCategory(getCellSpan(cell.left))
     ? { ...createNumber(span, span.start), value: `${cell.left.text} ${cell.text}` }
     : undefined;
 }

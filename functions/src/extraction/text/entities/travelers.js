@@ -5,15 +5,13 @@ import {
   splitAtColon,
   splitLeadingLabels,
 } from '../page/labels.js';
-import { createListMatcher, getPhraseKey } from '../page/phrases.js';
-import { getCellSpan, getSpanText, matchSpans, splitSpan, trimSpan } from '../page/spans.js';
-import { GREETINGS } from '../vocabulary/names.js';
-import { isAddressCell } from './addresses.js';
+import { getPhraseKey } from '../page/phrases.js';
+import { getCellSpan, getSpanText } from '../page/spans.js';
+import { listAddressees, matchGreetings } from './addressees.js';
 import {
   formatPersonName,
   matchPassengerTypes,
   matchTitles,
-  readPersonName,
   readPersonNames,
 } from './personNames.js';
 
@@ -21,7 +19,6 @@ const MAX_LIST_LINE_COUNT = 14;
 const MAX_MARKED_WORD_COUNT = 30;
 const MAX_TYPED_WORD_COUNT = 9;
 const MAX_HEADING_WORD_COUNT = 4;
-const MAX_OPENING_CELL_COUNT = 10;
 const NAME_LABEL_KINDS = ['traveler', 'name', 'filler', 'from', 'to', 'booking'];
 // Example: "DOE/JANE MRS" or "1.1DOE/JANE".
 const SLASHED_NAME = /^(?:\d\.\d? ?)?[a-z][a-z -]{1,30}\/ ?[a-z][a-z .-]{1,30}$/;
@@ -33,14 +30,8 @@ const NUMBERED_FIELD = /^[a-z]+:? \d/;
 const FIELD_WITH_VALUE = /: .|\d/;
 // Example: "Travel time: ".
 const FIELD_START = /^[^:(,-]{1,25}: /;
-// Example: ", Ana Silva!" in "Thanks, Ana Silva!".
-const ADDRESSED_NAME = /(?<=^[^,]{2,40}, )[^,.!]{5,40}(?=[.!])/g;
 // Example: "Ana" or "de Vries".
 const NAME_PART = /^[a-z][a-z '-]{1,30}$/;
-// Example: "," or "!" after a greeting.
-const SALUTATION_END = /[,!]/g;
-
-const matchGreetings = createListMatcher(GREETINGS);
 
 function isTravelerLabel(kinds) {
   const isOnlyName = kinds.includes('name') && kinds.every((k) => NAME_LABEL_KINDS.includes(k));
@@ -164,29 +155,10 @@ function listMarkedNames(page) {
     .flatMap((cell) => readPersonNames(page, splitAtColon(cell)?.value ?? getCellSpan(cell)));
 }
 
-function listGreetedNames(page) {
-  return page.cells.flatMap((cell) => {
-    const [greeting] = matchGreetings(cell.words.slice(0, 3));
-    if (greeting?.start !== 0) return [];
-    const rest = trimSpan({ ...getCellSpan(cell), start: greeting.end });
-    const [salutation] = splitSpan(rest, SALUTATION_END);
-    return (salutation && readPersonName(page, salutation)) ?? [];
-  });
-}
-
-function listAddressedNames(page) {
-  return page.cells
-    .slice(0, MAX_OPENING_CELL_COUNT)
-    .filter((cell) => !isAddressCell(cell))
-    .flatMap((cell) => matchSpans(cell, ADDRESSED_NAME))
-    .flatMap((span) => readPersonName(page, span) ?? []);
-}
-
 /** Returns the names of the travelers. The person greeted counts only when no other is named. */
 export function listTravelers(page) {
   const named = [...listLabelledNames(page), ...listComposedNames(page), ...listMarkedNames(page)];
-  const names =
-    named.length > 0 ? named : [...listGreetedNames(page), ...listAddressedNames(page)].slice(0, 1);
+  const names = named.length > 0 ? named : listAddressees(page).slice(0, 1);
   const getKey = (name) => getPhraseKey(name).split(' ').sort().join();
   return [...new Map(names.map((name) => [getKey(name), name])).values()];
 }

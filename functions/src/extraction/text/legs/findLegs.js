@@ -73,21 +73,33 @@ function readLegs(page, sequences, mode, isLenient) {
     leg.isDateDoubtful = isDoubtful || (isLenient && !(leg.number && leg.arrival));
     leg.range = getCoreRange(leg);
   });
-  return legs.filter(mode.isLeg);
+  const keptLegs = removeRepeatedLegs(legs.filter(mode.isLeg), mode);
+  const isRejected = ({ start, origin, number }) =>
+    !keptLegs.some(
+      (kept) =>
+        kept.start.time === start.time &&
+        (isSamePlace(mode, kept.origin, origin) || (number && kept.number?.value === number.value)),
+    );
+  const strayTimes = legs
+    .filter(isRejected)
+    .flatMap(({ departure, arrival }) => [departure?.source, arrival?.source]);
+  return { legs: keptLegs, strayTimes: strayTimes.filter(Boolean) };
 }
 
-/**
- * Returns the legs of `page` in reading order, each with its `start`, `end` and `range` of lines.
- * The lenient reading is tried only when the strict one finds no whole route.
- */
+/** Returns the legs of `page` in reading order, each with its `start`, `end` and `range` of lines. */
 export function findLegs(page, mode, usedTokens) {
   const tokensByCell = collectLegTokens(page, mode, usedTokens);
   if (tokensByCell.size === 0) return [];
   const sequences = listReadingOrders(page).map((rows) => sequenceTokens(rows, tokensByCell));
-  const strictLegs = readLegs(page, sequences, mode, false);
-  const hasRoute = strictLegs.some(({ origin, destination }) => origin && destination);
-  return removeRepeatedLegs(
-    hasRoute ? strictLegs : readLegs(page, sequences.slice(0, 1), mode, true),
-    mode,
+  const { legs, strayTimes } = readLegs(page, sequences, mode, false);
+  if (!legs.some(({ origin, destination }) => origin && destination)) {
+    return readLegs(page, sequences.slice(0, 1), mode, true).legs;
+  }
+  if (strayTimes.length === 0) return legs;
+
+  // A run that turned out to be no leg may have taken the date or the number of a real one.
+  const cleanSequences = sequences.map((tokens) =>
+    tokens.filter(({ source }) => !strayTimes.includes(source)),
   );
+  return readLegs(page, cleanSequences, mode, false).legs;
 }

@@ -3,7 +3,7 @@ import { listBookingTokens } from '../entities/annotatePage.js';
 import { findKind, findLabelKind, listAdjacentKinds } from '../page/labels.js';
 import { listTokens } from '../page/spans.js';
 
-const MAX_TOKEN_COUNT = 500;
+const MAX_TOKEN_COUNT = 400;
 const MAX_ANCHOR_LINE_DISTANCE = 12;
 const JOURNEY_ROLES = [undefined, 'departure', 'arrival'];
 const PLACE_ROLES = {

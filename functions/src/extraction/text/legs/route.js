@@ -1,6 +1,11 @@
 // Chooses the origin and the destination among the places that one leg mentions.
 
-const MAX_PLACE_WEIGHT = 3;
+const MAX_PLACE_WEIGHT = 3.5;
+const REPETITION_WEIGHT = 0.1;
+// A third place this close in weight to the second makes the route doubtful.
+const RIVAL_WEIGHT_MARGIN = 0.3;
+// Factors on the weights of the places, and the score of each contradicted direction.
+const SCORES = { end: 0.4, extra: -0.25, rival: -0.5, contradiction: -1.5 };
 
 /** Groups the mentions of one place. `mode.mergePlace` returns undefined for different places. */
 function groupMentions(mentions, mode) {
@@ -10,7 +15,7 @@ function groupMentions(mentions, mode) {
     if (group) {
       group.place = mode.mergePlace(group.place, mention);
       group.mentions.push(mention);
-      group.weight = Math.max(group.weight, mention.weight) + 0.1;
+      group.weight = Math.max(group.weight, mention.weight) + REPETITION_WEIGHT;
     } else {
       groups.push({ place: mention, mentions: [mention], weight: mention.weight });
     }
@@ -56,14 +61,16 @@ export function readRoute(mentions, times, mode) {
   const backwardVotes = countDirectionVotes(second, first, times);
   const [origin, destination] = backwardVotes > forwardVotes ? [second, first] : [first, second];
   const sumWeights = (list) =>
-    list.reduce((total, { weight }) => total + Math.min(weight, MAX_PLACE_WEIGHT + 0.5), 0);
+    list.reduce((total, { weight }) => total + Math.min(weight, MAX_PLACE_WEIGHT), 0);
   const extraGroups = ranked.slice(2);
-  const rivalGroups = extraGroups.filter(({ weight }) => weight >= ranked[1].weight - 0.3);
+  const rivalGroups = extraGroups.filter(
+    ({ weight }) => weight >= ranked[1].weight - RIVAL_WEIGHT_MARGIN,
+  );
   const score =
-    0.4 * sumWeights([origin, destination]) -
-    0.25 * sumWeights(extraGroups) -
-    0.5 * sumWeights(rivalGroups) -
-    1.5 * Math.min(forwardVotes, backwardVotes);
+    SCORES.end * sumWeights([origin, destination]) +
+    SCORES.extra * sumWeights(extraGroups) +
+    SCORES.rival * sumWeights(rivalGroups) +
+    SCORES.contradiction * Math.min(forwardVotes, backwardVotes);
   return {
     origin: origin.place,
     destination: destination.place,

@@ -47,13 +47,13 @@ export function readTimes(tokens) {
   const departure = findRole('departure') ?? findRole(undefined);
   if (!departure) return { score: times.length * SCORES.extraTime };
 
-  const follows = (time) => time.index > departure.index;
-  const arrival = findRole('arrival') ?? times.find((time) => !time.role && follows(time));
+  const followsDeparture = (time) => time.index > departure.index;
+  const arrival = findRole('arrival') ?? times.find((time) => !time.role && followsDeparture(time));
   const getTimeScore = (time) => {
     if (time === departure || time === arrival) return time.role ? SCORES.labelledTime : 0;
     return time.role ? SCORES.extraLabelledTime : SCORES.extraTime;
   };
-  const isReversed = arrival && !follows(arrival) && arrival.row !== departure.row;
+  const isReversed = arrival && !followsDeparture(arrival) && arrival.row !== departure.row;
   const score =
     (arrival ? SCORES.arrival : 0) +
     (isReversed ? SCORES.reversedTimes : 0) +

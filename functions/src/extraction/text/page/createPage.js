@@ -9,7 +9,8 @@ import { isCovered } from './spans.js';
 // An itinerary comes early; whatever lies past these limits is small print.
 const MAX_LINE_COUNT = 1500;
 const MAX_CELLS_PER_LINE = 150;
-const MAX_CELL_COUNT = 4000;
+const MAX_CELL_COUNT = 3000;
+const MAX_CHARACTER_COUNT = 50_000;
 const MAX_CELL_LENGTH = 600;
 const MAX_LABEL_WORD_COUNT = 10;
 
@@ -112,12 +113,14 @@ export function createPage(lines, { referenceDate, subject, senderName, isOcr = 
     referenceDate,
     isOcr,
   };
+  let characterCount = 0;
   for (const rawCells of reflowLines(lines.slice(0, MAX_LINE_COUNT))) {
-    if (page.cells.length >= MAX_CELL_COUNT) break;
+    if (page.cells.length >= MAX_CELL_COUNT || characterCount >= MAX_CHARACTER_COUNT) break;
     const cells = rawCells
       .slice(0, MAX_CELLS_PER_LINE)
       .map((cell) => createCell(cell.text, cell))
       .filter((cell) => CONTENT.test(cell.text));
+    characterCount += cells.reduce((total, { text }) => total + text.length, 0);
     if (cells.length > 0) appendLine(page, cells);
   }
   page.hasMixedCase = page.cells.some((cell) => MIXED_CASE.test(cell.text));

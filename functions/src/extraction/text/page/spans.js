@@ -1,3 +1,4 @@
+const MAX_TOKENS_PER_CELL = 16;
 // Example: " - " or ": " at the start of a text.
 const LEADING_PUNCTUATION = /^[^\p{L}\p{N}]+/u;
 // Example: " (" or "," at the end of a text. A closing bracket or full stop belongs to the text.
@@ -79,7 +80,8 @@ export function listFragments(cell) {
 /** Records `token` in its cell, unless another token already covers some of its text. */
 export function claimToken(token) {
   const { tokens } = token.cell;
-  if (tokens.some((other) => isOverlapping(token, other))) return false;
+  if (tokens.length >= MAX_TOKENS_PER_CELL || tokens.some((other) => isOverlapping(token, other)))
+    return false;
   tokens.push(token);
   tokens.sort((first, second) => first.start - second.start);
   return true;
