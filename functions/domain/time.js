@@ -2,7 +2,10 @@
 // implementation in Hermes rejects valid zone names and misformats offsets.
 //
 // instant: "2027-05-03T06:20:00.000Z"   date: "2027-05-03"   time: "07:20"
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
+import timeZoneTable from '../data/timeZones.json' with { type: 'json' };
+
+moment.tz.load(timeZoneTable);
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

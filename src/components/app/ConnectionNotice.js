@@ -27,7 +27,7 @@ export function ConnectionNotice() {
   if (!isOffline || status === 'signedOut') return null;
   return (
     <View role="status" style={[styles.notice, styles.centered]}>
-      <Chip icon="cloud-offline" text="Offline · changes sync later" />
+      <Chip icon="cloud-offline" text="Offline" />
     </View>
   );
 }
