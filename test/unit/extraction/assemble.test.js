@@ -141,6 +141,17 @@ describe('merging', () => {
     ]);
   });
 
+  test.each([
+    ['Ana Exemplo-Silva', 'Ana Exemplo-Silva'],
+    ['Ana Exernplo', 'Ana Exemplo'],
+  ])('the OCR name “%s” beside the encoded “Ana Exemplo” gives “%s”', (printedName, expected) => {
+    const bookings = assembleDrafts(
+      createFlight({ source: 'ocr', travelers: [printedName] }),
+      createFlight({ source: 'barcode', travelers: ['Ana Exemplo'] }),
+    );
+    expect(bookings).toMatchObject([{ travelers: [expected] }]);
+  });
+
   test('a cancellation that the markup contradicts needs review', () => {
     const bookings = assembleDrafts(
       createFlight({ source: 'markup' }),

@@ -94,7 +94,11 @@ function mergeTravelers(drafts) {
     ({ source, isSupplement }) => isSupplement || ['barcode', 'ocr'].includes(source),
   );
   if (encoded.length === 0 || (printed.length >= encoded.length && !isOcrOnly)) return printed;
-  return encoded.map((name) => findPrintedName(name, printed) ?? name);
+  // An OCR name that is merely close to the encoded one is misread.
+  const spellings = isOcrOnly
+    ? printed.filter((name) => encoded.some((other) => isSameTraveler(name, other)))
+    : printed;
+  return encoded.map((name) => findPrintedName(name, spellings) ?? name);
 }
 
 function mergeBarcodes(drafts, travelers) {
