@@ -24,11 +24,33 @@ export function createAccount({ firebase, userId, cache, queueStore }) {
     store.setState({ error });
   }
 
+  function startListeners() {
+    unsubscribers = [
+      subscribeToProfile(firebase, userId, { onData: handleProfile, onError: reportError }),
+      subscribeToAlerts(firebase, userId, {
+        onData: (alerts) => saveRecord({ alerts }),
+        onError: reportError,
+      }),
+    ];
+  }
+
+  function stopListeners() {
+    unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** A listener on a missing document can discard that document's creation as outdated. */
+  async function createProfile() {
+    await callFunction(firebase, 'ensureProfile');
+    if (record.profile || unsubscribers.length === 0) return;
+    stopListeners();
+    startListeners();
+  }
+
   /** Only the server creates a profile; its listener then delivers it. */
   function handleProfile(profile) {
     reportError(null);
     if (profile) saveRecord({ profile });
-    else if (!record.profile) callFunction(firebase, 'ensureProfile').catch(reportError);
+    else if (!record.profile) createProfile().catch(reportError);
   }
 
   queueStore.subscribe(refreshView);
@@ -42,16 +64,7 @@ export function createAccount({ firebase, userId, cache, queueStore }) {
       refreshView();
     },
 
-    start() {
-      unsubscribers = [
-        subscribeToProfile(firebase, userId, { onData: handleProfile, onError: reportError }),
-        subscribeToAlerts(firebase, userId, {
-          onData: (alerts) => saveRecord({ alerts }),
-          onError: reportError,
-        }),
-      ];
-    },
-
-    stop: () => unsubscribers.forEach((unsubscribe) => unsubscribe()),
+    start: startListeners,
+    stop: stopListeners,
   };
 }

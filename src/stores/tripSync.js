@@ -53,6 +53,11 @@ export function createTripSync({ firebase, userId, records, connection, onTripLo
     const unsubscribe = subscribeToTrip(firebase, tripId, {
       ...observer,
       onData: (trip) => (trip && !trip.deletedAt ? observer.onData(trip) : onTripLost(tripId)),
+      onError(error) {
+        observer.onError(error);
+        // Refused listeners can hold back the snapshot that would report the removal.
+        if (error.code === 'not-allowed') reopenMemberships();
+      },
     });
     listenersByTripId.set(tripId, { hasParts: false, unsubscribers: [unsubscribe] });
   }
@@ -72,6 +77,15 @@ export function createTripSync({ firebase, userId, records, connection, onTripLo
     records.store.setState({ memberTripIds, listError: null });
   }
 
+  function reopenMemberships() {
+    unsubscribeFromMemberships?.();
+    unsubscribeFromMemberships = subscribeToOwnMemberships(firebase, userId, {
+      onData: handleMemberships,
+      onError: (listError) => records.store.setState({ listError }),
+      onReachability: connection.getState().setReachable,
+    });
+  }
+
   return {
     stopTripListeners,
 
@@ -82,11 +96,7 @@ export function createTripSync({ firebase, userId, records, connection, onTripLo
 
     start() {
       memberTripIds = Object.keys(records.store.getState().recordsById);
-      unsubscribeFromMemberships = subscribeToOwnMemberships(firebase, userId, {
-        onData: handleMemberships,
-        onError: (listError) => records.store.setState({ listError }),
-        onReachability: connection.getState().setReachable,
-      });
+      reopenMemberships();
     },
 
     stop() {
