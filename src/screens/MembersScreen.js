@@ -5,7 +5,7 @@ import { Screen } from '../components/app/Screen.js';
 import { Button } from '../components/base/Button.js';
 import { Column, SectionLabel } from '../components/base/Layout.js';
 import { Text } from '../components/base/Text.js';
-import { CardList } from '../components/members/CardList.js';
+import { CardList } from '../components/app/CardList.js';
 import { InviteCard } from '../components/members/InviteCard.js';
 import { MemberRow } from '../components/members/MemberRow.js';
 import { useLeaveTrip } from '../hooks/useLeaveTrip.js';

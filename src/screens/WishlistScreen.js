@@ -9,7 +9,7 @@ import { Button } from '../components/base/Button.js';
 import { EmptyState } from '../components/base/EmptyState.js';
 import { FloatingButton } from '../components/base/FloatingButton.js';
 import { Column } from '../components/base/Layout.js';
-import { CardList } from '../components/members/CardList.js';
+import { CardList } from '../components/app/CardList.js';
 import { WishCard } from '../components/wishlist/WishCard.js';
 import { WishFormSheet } from '../components/wishlist/WishFormSheet.js';
 import { useOpenTrip } from '../hooks/useOpenTrip.js';

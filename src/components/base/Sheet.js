@@ -24,12 +24,12 @@ const SLIDE_DURATION_MS = 220;
 
 /**
  * A bottom sheet that closes by drag, scrim, close button and Android's back button. `isTall` fills
- * the screen, for a list.
+ * the screen, for a list. `confirmClose`, if given, resolves to whether the user may close it.
  *
  * Children render in Paper's portal, outside the screen's providers (navigation, open trip, form):
  * pass them props, and keep a text field's state in a component inside the sheet.
  */
-export function Sheet({ isOpen, onClose, title, isTall, children }) {
+export function Sheet({ isOpen, onClose, confirmClose, title, isTall, children }) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
@@ -43,8 +43,13 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
     );
   }
 
+  async function requestClose() {
+    if (!confirmClose || (await confirmClose())) onClose();
+    else slideTo(0);
+  }
+
   const handleBackPress = useLatestCallback(() => {
-    onClose();
+    requestClose();
     return true;
   });
 
@@ -68,7 +73,9 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
     .runOnJS(true)
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.setValue(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => (translationY > CLOSE_DRAG_DISTANCE ? onClose() : slideTo(0)));
+    .onEnd(({ translationY }) =>
+      translationY > CLOSE_DRAG_DISTANCE ? requestClose() : slideTo(0),
+    );
   const scrimOpacity = offset.interpolate({ inputRange: [0, windowHeight], outputRange: [1, 0] });
 
   return (
@@ -76,11 +83,11 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
       <View
         aria-modal
         aria-hidden={!isOpen}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
         style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
       >
         <Animated.View style={[styles.scrim, { opacity: scrimOpacity }]}>
-          <Pressable aria-hidden onPress={onClose} style={styles.fill} />
+          <Pressable aria-hidden onPress={requestClose} style={styles.fill} />
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
@@ -105,7 +112,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
                     icon="close"
                     label="Close"
                     color={colors.secondaryText}
-                    onPress={onClose}
+                    onPress={requestClose}
                   />
                 </Row>
               </View>

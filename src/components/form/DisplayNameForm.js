@@ -9,12 +9,12 @@ import { FormTextField } from './TextField.js';
 
 const resolver = zodResolver(z.object({ displayName: displayNameSchema }));
 
-/** Calls `onSubmit({ displayName })` with a valid name. */
-export function DisplayNameForm({ initialName = '', submitTitle, onSubmit }) {
-  const { control, handleSubmit } = useForm({
-    resolver,
-    defaultValues: { displayName: initialName },
-  });
+export function useDisplayNameForm(displayName = '') {
+  return useForm({ resolver, values: { displayName } });
+}
+
+/** Shows a `form` from useDisplayNameForm, and calls `onSubmit({ displayName })` with a valid name. */
+export function DisplayNameForm({ form: { control, handleSubmit }, submitTitle, onSubmit }) {
   const [submitName, isSaving] = useAsyncAction(handleSubmit((values) => onSubmit(values)));
   return (
     <Column gap={16}>

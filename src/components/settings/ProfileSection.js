@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFeedback } from '../../hooks/useApp.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard.js';
 import { useActions } from '../../hooks/useUser.js';
 import { colors, getTint, MIN_TARGET_SIZE } from '../../styles/tokens.js';
 import { getCountryName } from '../../utils/countries.js';
@@ -12,14 +13,23 @@ import { Sheet } from '../base/Sheet.js';
 import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
 import { CountrySheet } from '../emergency/CountrySheet.js';
-import { DisplayNameForm } from '../form/DisplayNameForm.js';
+import { DisplayNameForm, useDisplayNameForm } from '../form/DisplayNameForm.js';
 import { SettingsGroup, SettingsRow } from './SettingsGroup.js';
 
 export function ProfileSection({ profile: { displayName, email, nationality } }) {
   const { showSnackbar } = useFeedback();
   const { updateProfile } = useActions();
   const [openSheet, setOpenSheet] = useState(null);
+  const nameForm = useDisplayNameForm(displayName);
+  const confirmDiscard = useDiscardConfirmation();
   const closeSheet = () => setOpenSheet(null);
+  const confirmNameClose = () =>
+    nameForm.getValues('displayName') === displayName || confirmDiscard();
+
+  function openNameSheet() {
+    nameForm.reset();
+    setOpenSheet('name');
+  }
 
   const [saveFields] = useAsyncAction(async (fields) => {
     await updateProfile(fields);
@@ -31,11 +41,7 @@ export function ProfileSection({ profile: { displayName, email, nationality } })
     <>
       <Column gap={0} style={styles.identity}>
         <Avatar name={displayName} size={88} style={styles.avatar} />
-        <Touchable
-          label={`Edit name, ${displayName}`}
-          onPress={() => setOpenSheet('name')}
-          style={styles.name}
-        >
+        <Touchable label={`Edit name, ${displayName}`} onPress={openNameSheet} style={styles.name}>
           <Text variant="title" align="center">
             {displayName}
           </Text>
@@ -53,9 +59,14 @@ export function ProfileSection({ profile: { displayName, email, nationality } })
           onPress={() => setOpenSheet('nationality')}
         />
       </SettingsGroup>
-      <Sheet title="Edit name" isOpen={openSheet === 'name'} onClose={closeSheet}>
+      <Sheet
+        title="Edit name"
+        isOpen={openSheet === 'name'}
+        confirmClose={confirmNameClose}
+        onClose={closeSheet}
+      >
         <ScrollView keyboardShouldPersistTaps="handled">
-          <DisplayNameForm initialName={displayName} submitTitle="Save" onSubmit={saveFields} />
+          <DisplayNameForm form={nameForm} submitTitle="Save" onSubmit={saveFields} />
         </ScrollView>
       </Sheet>
       <CountrySheet

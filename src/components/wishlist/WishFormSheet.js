@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import { wishSchema } from '../../../functions/domain/wishSchema.js';
 import { useFeedback } from '../../hooks/useApp.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard.js';
 import { useActions } from '../../hooks/useUser.js';
 import { Button } from '../base/Button.js';
 import { Sheet } from '../base/Sheet.js';
@@ -13,32 +13,21 @@ import { FormTextField } from '../form/TextField.js';
 const resolver = zodResolver(wishSchema);
 
 export function WishFormSheet({ tripId, isOpen, onClose }) {
-  const { requestConfirmation, showSnackbar } = useFeedback();
+  const { showSnackbar } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const { createWish } = useActions();
   const { control, handleSubmit, getValues, reset, setFocus } = useForm({
     resolver,
     defaultValues: { title: '', note: '', url: '' },
   });
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function closeAndReset() {
     onClose();
     reset();
   }
 
-  /** The sheet hides behind the dialog, so that one dragged down returns to its full height. */
-  async function confirmClosing() {
-    if (Object.values(getValues()).every((value) => !value.trim())) return closeAndReset();
-    setIsConfirming(true);
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard this idea?',
-      message: 'It hasn’t been added to the wishlist yet.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) closeAndReset();
-    return setIsConfirming(false);
+  function confirmClose() {
+    return Object.values(getValues()).every((value) => !value.trim()) || confirmDiscard();
   }
 
   const [saveWish, isSaving] = useAsyncAction(
@@ -50,7 +39,7 @@ export function WishFormSheet({ tripId, isOpen, onClose }) {
   );
 
   return (
-    <Sheet title="New idea" isOpen={isOpen && !isConfirming} onClose={confirmClosing}>
+    <Sheet title="New idea" isOpen={isOpen} confirmClose={confirmClose} onClose={closeAndReset}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
         <FormTextField
           autoFocus

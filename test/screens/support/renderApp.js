@@ -1,10 +1,11 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { App } from '../../../App.js';
 import { createMemoryNotifications } from '../../../dev/app/memoryNotifications.js';
 import { LINK_BASE_URL, MAIL_DOMAIN } from '../../../dev/config.js';
 import { connectClient } from '../../support/emulators.js';
 import { createFakeDevice } from '../../support/fakeDevice.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 function FakeDateTimePicker({ isOpen, onConfirm }) {
   return isOpen && <TextInput aria-label="Picker value" onChangeText={onConfirm} />;
@@ -64,5 +65,5 @@ export async function pickValue(label, value) {
 }
 
 export function waitForTextToDisappear(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitUntil(() => !screen.queryByText(text));
 }
