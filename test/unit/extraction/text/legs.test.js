@@ -103,6 +103,22 @@ test('a timetable row with two times ends one train and starts the next', () => 
   ]);
 });
 
+test('a table that was flattened to one line for each cell gets its columns back', () => {
+  const header = ['Flight', 'Date', 'Boarding', 'Departure', 'Arrival'];
+  const values = ['TP1024', '3 May 2027', '06:30', '07:00', '09:20'];
+  expect(describeFlights(['Lisbon - Madrid', ...header, ...values].join('\n'))).toEqual([
+    ROUND_TRIP[0],
+  ]);
+});
+
+test('a row that OCR merged into one cell takes its labels in order', () => {
+  expect(
+    describeFlights(
+      'LISBON LIS MADRID MAD\nFLIGHT DATE BOARDING DEPARTS\nTP1024 03MAY 06:30 07:00',
+    ),
+  ).toEqual([ROUND_TRIP[0]]);
+});
+
 test('the date of a forwarded header is not a travel date', () => {
   const [draft] = readDrafts(`From: Airline <a@example.com>\nDate: 8 January 2027 09:00
 Subject: Your flight on 3 May 2027\nTo: b@example.com\nFlight TP1024  LIS 07:00  MAD 09:20`);

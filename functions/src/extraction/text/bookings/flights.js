@@ -74,6 +74,21 @@ function createFlightMode(page) {
   };
 }
 
+/** A number beside `leg` that no leg has taken suggests that the legs were cut wrongly. */
+function hasStrayNumber(page, legs, leg) {
+  const isTaken = ({ flight, cell }) =>
+    legs.some(({ number }) => number?.value === flight.value || number?.cell === cell);
+  const cells = listNearbyCells(page, leg.range).filter(
+    (cell) => !cell.isProse && !cell.isSuperseded,
+  );
+  const numbers = listTokens(cells, 'number').filter(
+    ({ flight, train }) =>
+      flight?.weight >= FLIGHT_WEIGHTS.coded && train?.weight !== TRAIN_WEIGHTS.certain,
+  );
+  const carrier = leg.number?.value?.slice(0, 2);
+  return numbers.some((token) => token.flight.value.startsWith(carrier) && !isTaken(token));
+}
+
 /** The airline table has each code's present holder, so a different printed name wins. */
 function findAirlineName(page, leg, flightNumber) {
   const labelledName = findCarrierField(page, leg);
@@ -122,7 +137,10 @@ export function readFlights(page, usedTokens) {
         startAt: leg.isDateDoubtful,
         fromIata: origin.isDoubtful,
         toIata: destination.isDoubtful,
-        flightNumber: number?.weight <= FLIGHT_WEIGHTS.loose || leg.hasRivalNumber,
+        flightNumber:
+          number?.weight <= FLIGHT_WEIGHTS.loose ||
+          leg.hasRivalNumber ||
+          hasStrayNumber(page, legs, leg),
       }),
     };
   });

@@ -114,14 +114,36 @@ function createSection(marker, rivals, usedTokens) {
   };
 }
 
+/** True when both labels come first and both dates after them: "Check-in Check-out 3 May 6 May". */
+function sharesValues(start, end) {
+  const [startCell, endCell] = [start.marker.cell, end.marker.cell];
+  const isAdjacent =
+    isLabelCell(startCell) &&
+    isLabelCell(endCell) &&
+    [0, 1].includes(endCell.index - startCell.index);
+  const hasOwnDate = start.dates.length > 0 && start.dates[0] !== end.dates[0];
+  return isAdjacent && !hasOwnDate && end.dates.length >= 2;
+}
+
+function splitSharedValues(start, end) {
+  const { spans, dates, times } = end;
+  const endTimeIndex = times.findIndex(({ cell }) => cell !== times[0].cell);
+  const splitIndex = endTimeIndex < 0 ? Math.ceil(times.length / 2) : endTimeIndex;
+  Object.assign(start, { spans, dates: dates.slice(0, 1), times: times.slice(0, splitIndex) });
+  Object.assign(end, { spans: [], dates: dates.slice(1), times: times.slice(splitIndex) });
+}
+
 /** Returns `{ starts, ends }`: the sections under labels of `startKinds` and of `endKinds`. */
 export function listSections(page, startKinds, endKinds, usedTokens) {
   const startMarkers = listMarkers(page, startKinds, usedTokens);
   const endMarkers = listMarkers(page, endKinds, usedTokens);
-  return {
-    starts: startMarkers.map((marker) => createSection(marker, endMarkers, usedTokens)),
-    ends: endMarkers.map((marker) => createSection(marker, startMarkers, usedTokens)),
-  };
+  const starts = startMarkers.map((marker) => createSection(marker, endMarkers, usedTokens));
+  const ends = endMarkers.map((marker) => createSection(marker, startMarkers, usedTokens));
+  for (const start of starts) {
+    const end = ends.find((section) => sharesValues(start, section));
+    if (end) splitSharedValues(start, end);
+  }
+  return { starts, ends };
 }
 
 /** Pairs each dated start with the next dated end, once for each distinct pair of dates. */

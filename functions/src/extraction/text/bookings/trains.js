@@ -68,6 +68,7 @@ export function readTrains(page, usedTokens) {
   const { coaches, seats } = listTrainSeats(page);
   const coachesByLeg = distributeValues(legs, coaches);
   const seatsByLeg = distributeValues(legs, seats);
+  const isBarelyAboutTrains = topicCount < 2 && !page.sender.topics.includes('train');
   const pageOperator = findOperator([page.sender, page.subject, ...page.cells]);
   return legs.map((leg, index) => {
     const nearbyOperator =
@@ -75,7 +76,7 @@ export function readTrains(page, usedTokens) {
     const isRouteDoubtful =
       leg.isDoubtful ||
       leg.weight < PLACE_WEIGHTS.certain ||
-      (!leg.number && topicCount < 2 && !page.sender.topics.includes('train'));
+      (!leg.number && (isBarelyAboutTrains || leg.departure.cell.isProse));
     return {
       type: 'train',
       range: leg.range,

@@ -81,8 +81,10 @@ function belongsToArrival(date, { departure, arrival }) {
 function chooseStartDate(dates, times) {
   const { departure = dates[0], arrival } = times;
   const [first, second] = dates;
+  const isPrintedInPairs =
+    second?.index === first.index + 1 && arrival?.index === departure.index + 1;
   const isOvernightPair =
-    arrival?.value < departure.value &&
+    (arrival?.value < departure.value || isPrintedInPairs) &&
     dates.length === 2 &&
     getDaysBetween(first.value, second.value) === 1;
   if (isOvernightPair && second.role !== 'departure') return first;

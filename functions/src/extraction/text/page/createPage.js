@@ -2,6 +2,7 @@
 // cell: `{ cell, start, end }`.
 import { LABELS } from '../vocabulary/labels.js';
 import { TOPICS } from '../vocabulary/topics.js';
+import { restoreTables } from './flattenedTables.js';
 import { createPhraseMatcher, foldText, listVocabularyEntries, splitWords } from './phrases.js';
 import { reflowLines } from './reflow.js';
 import { isCovered } from './spans.js';
@@ -103,6 +104,23 @@ function createDetachedCell(text) {
   return Object.assign(cell, { index: -1, line: { cells: [cell], index: -1 } });
 }
 
+/** Returns the cells of each line that has any content, up to the limits on a page's size. */
+function createRows(lines) {
+  const rows = [];
+  let [cellCount, characterCount] = [0, 0];
+  for (const rawCells of reflowLines(lines.slice(0, MAX_LINE_COUNT))) {
+    if (cellCount >= MAX_CELL_COUNT || characterCount >= MAX_CHARACTER_COUNT) break;
+    const cells = rawCells
+      .slice(0, MAX_CELLS_PER_LINE)
+      .map((cell) => createCell(cell.text, cell))
+      .filter((cell) => CONTENT.test(cell.text));
+    cellCount += cells.length;
+    characterCount += cells.reduce((total, { text }) => total + text.length, 0);
+    if (cells.length > 0) rows.push(cells);
+  }
+  return rows;
+}
+
 /** Builds the page for `lines`. The subject and the sender's name are cells outside its lines. */
 export function createPage(lines, { referenceDate, subject, senderName, isOcr = false }) {
   const page = {
@@ -113,16 +131,7 @@ export function createPage(lines, { referenceDate, subject, senderName, isOcr = 
     referenceDate,
     isOcr,
   };
-  let characterCount = 0;
-  for (const rawCells of reflowLines(lines.slice(0, MAX_LINE_COUNT))) {
-    if (page.cells.length >= MAX_CELL_COUNT || characterCount >= MAX_CHARACTER_COUNT) break;
-    const cells = rawCells
-      .slice(0, MAX_CELLS_PER_LINE)
-      .map((cell) => createCell(cell.text, cell))
-      .filter((cell) => CONTENT.test(cell.text));
-    characterCount += cells.reduce((total, { text }) => total + text.length, 0);
-    if (cells.length > 0) appendLine(page, cells);
-  }
+  for (const cells of restoreTables(createRows(lines))) appendLine(page, cells);
   page.hasMixedCase = page.cells.some((cell) => MIXED_CASE.test(cell.text));
   return page;
 }

@@ -39,7 +39,9 @@ export function findHeaderCell(cell) {
   if (cell.line.isHeader) return undefined;
   const above = findAlignedCell(cell, cell.line.previous);
   const labelsItsRow = above?.right && !above.line.isHeader && !cell.right && !cell.left;
-  if (above && isLabelCell(above) && !labelsItsRow && !hasValueBeside(above)) return above;
+  if (above && isLabelCell(above) && !labelsItsRow && !hasValueBeside(above)) {
+    return endsFlattenedHeader(above) ? undefined : above;
+  }
 
   const columnCount = cell.line.cells.length;
   let { line } = cell;
@@ -54,6 +56,16 @@ export function findHeaderCell(cell) {
     line = line.previous;
   }
   return undefined;
+}
+
+/** A table that became one line a cell lists all its labels first; the last heads no value. */
+function endsFlattenedHeader({ line }) {
+  const lines = [line, line.previous, line.previous?.previous];
+  const isLabelLine = (other) => other?.cells.length === 1 && isLabelCell(other.cells[0]);
+  if (!isLabelLine(lines[0]) || !isLabelLine(lines[1])) return false;
+  const hasKind = (kinds) =>
+    lines.some((other) => isLabelLine(other) && findKind(other.cells[0].labelKinds, kinds));
+  return hasKind(['departure', 'checkIn']) && hasKind(['arrival', 'checkOut']);
 }
 
 function hasValueBeside(labelCell) {

@@ -41,7 +41,7 @@ const JOURNEY_LABELS = {
     carrozza, carr, rijtuig, vůz, vagn, vogn`,
   baggage: `baggage, bag, bags, luggage, baggage allowance, allowance, gepäck, freigepäck
     aufgabegepäck, handgepäck, gepäckstück, gepäckstücke, koffer, bagage, bagages, franchise
-    equipaje, maleta, maletas, bagagem, bagagens, mala, malas, bagaglio, bagagli, ruimbagage
+    equipaje, maleta, maletas, bagagem, bagagens, mala, malas, bagaglio, bagagli, stiva, ruimbagage
     handbagage`,
 };
 
@@ -130,7 +130,7 @@ const GENERAL_LABELS = {
     öffnungszeiten, geburtsdatum, gültig bis, embarquement, limite, fermeture, ouverture, durée, convocation, exchangeable, escale, émission, émis, achat, date de réservation, réservé le, paiement, annulation
     naissance, embarque, cierre, cierra, apertura, duración, escala, emisión, emitido, compra
     fecha de reserva, fecha de la reserva, pago, cancelación, nacimiento, fecho, encerramento
-    duração, emissão, data da reserva, data de reserva, pagamento, cancelamento, imbarco, chiusura
+    duração, emissão, data da reserva, data de reserva, pagamento, cancelamento, imbarco, chiusura banchi, chiusura
     chiude, durata, scalo, emissione, emesso, acquisto, data di prenotazione, data prenotazione
     cancellazione, instappen, instaptijd, sluit, duur, reistijd, reisduur, vluchtduur, overstaptijd
     uitgifte, boekingsdatum, geboekt op, betaling, annuleren, annulering, openingstijden`,
@@ -154,7 +154,7 @@ const GENERAL_LABELS = {
     flugzeug, zimmer, nächte, fahrzeug, porte, classe, prix, montant, téléphone, voie, quai
     appareil, chambre, nuits, véhicule, statut, puerta, clase, precio, importe, tarifa, teléfono
     vía, andén, habitación, noches, vehículo, estado, porta, portão, preço, valor, telefone, linha
-    quarto, noites, veículo, viatura, uscita, prezzo, totale, tariffa, binario, camera, notti
+    quarto, noites, veículo, viatura, uscita, gruppo, prezzo, totale, tariffa, binario, camera, notti
     veicolo, stato, prijs, totaal, bedrag, telefoon, spoor, perron, toestel, kamer, nachten
     voertuig, title, anrede, fee, fees, charge, charges`,
   // Words that may accompany a label without changing what it names.
