@@ -36,9 +36,10 @@ function listMarkers(page, kinds, usedTokens) {
     cells.some(({ tokens }) => tokens.some((token) => usedTokens.has(token)));
   return page.cells
     .flatMap((cell) =>
-      cell.labels.map((label) => ({ ...label, cell, kind: findKind(label.values, kinds) })),
+      cell.labels
+        .filter((label) => findKind(label.values, kinds) && isMarker(cell, label))
+        .map((label) => ({ ...label, cell, kind: findKind(label.values, kinds) })),
     )
-    .filter((label) => label.kind && isMarker(label.cell, label))
     .filter(({ cell }) => !cell.isSuperseded && !isUsed(cell.line))
     .slice(0, MAX_MARKER_COUNT);
 }

@@ -60,13 +60,31 @@ export function readLeg(run, mode, isLenient) {
   const parts = [hasRoute, times.departure, number.number, dates.startDate];
   if (parts.filter(Boolean).length < 3 && !(hasRoute && times.departure)) return undefined;
 
-  const leg = { ...times, ...dates, ...route, ...number, tokens, isLenient };
-  leg.score =
-    SCORES.leg +
-    dates.score +
-    (hasRoute
-      ? times.score + route.score + mode.scorePlausibility(leg)
-      : times.score / 3 + SCORES.missingRoute) +
-    (hasRoute && times.arrival ? number.score : Math.min(number.score, MAX_FRAGMENT_NUMBER_SCORE));
-  return leg;
+  const { departure, arrival } = times;
+  const { origin, destination, weight, isDoubtful } = route;
+  const { startDate, endDate, isArrivalDay } = dates;
+  const routeScore = hasRoute
+    ? times.score +
+      route.score +
+      mode.scorePlausibility({ origin, destination, departure, arrival, startDate })
+    : times.score / 3 + SCORES.missingRoute;
+  const numberScore =
+    hasRoute && arrival ? number.score : Math.min(number.score, MAX_FRAGMENT_NUMBER_SCORE);
+  // Fields are listed because this runs for every run of tokens, and spreading is much slower.
+  return {
+    tokens,
+    isLenient,
+    number: number.number,
+    hasRivalNumber: number.hasRivalNumber,
+    departure,
+    arrival,
+    startDate,
+    endDate,
+    isArrivalDay,
+    origin,
+    destination,
+    weight,
+    isDoubtful,
+    score: SCORES.leg + dates.score + routeScore + numberScore,
+  };
 }

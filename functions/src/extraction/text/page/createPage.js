@@ -8,10 +8,9 @@ import { reflowLines } from './reflow.js';
 import { isCovered } from './spans.js';
 
 // An itinerary comes early; whatever lies past these limits is small print.
-const MAX_LINE_COUNT = 1500;
+const MAX_LINE_COUNT = 3000;
 const MAX_CELLS_PER_LINE = 150;
 const MAX_CELL_COUNT = 3000;
-const MAX_CHARACTER_COUNT = 50_000;
 const MAX_CELL_LENGTH = 600;
 const MAX_LABEL_WORD_COUNT = 10;
 
@@ -107,15 +106,14 @@ function createDetachedCell(text) {
 /** Returns the cells of each line that has any content, up to the limits on a page's size. */
 function createRows(lines) {
   const rows = [];
-  let [cellCount, characterCount] = [0, 0];
+  let cellCount = 0;
   for (const rawCells of reflowLines(lines.slice(0, MAX_LINE_COUNT))) {
-    if (cellCount >= MAX_CELL_COUNT || characterCount >= MAX_CHARACTER_COUNT) break;
+    if (cellCount >= MAX_CELL_COUNT) break;
     const cells = rawCells
       .slice(0, MAX_CELLS_PER_LINE)
       .map((cell) => createCell(cell.text, cell))
       .filter((cell) => CONTENT.test(cell.text));
     cellCount += cells.length;
-    characterCount += cells.reduce((total, { text }) => total + text.length, 0);
     if (cells.length > 0) rows.push(cells);
   }
   return rows;

@@ -6,6 +6,7 @@ const SUBJECT_NAMES = parsePhraseList(
 );
 const OTHER_NAMES = parsePhraseList(`date, sent, to, cc, reply to, datum, gesendet, an, antwort an
   envoyé, à, pour, fecha, enviado, enviado el, para, data, enviada, inviato, a, verzonden, aan`);
+const HEADER_NAMES = [...SENDER_NAMES, ...SUBJECT_NAMES, ...OTHER_NAMES];
 // Example: "Subject: Your booking".
 const HEADER = /^\*?(?<name>[\p{L} -]{1,12}):\*? ?(?<value>.*)$/u;
 // Example: "On 3 May 2027 at 09:00, Ana wrote:".
@@ -14,16 +15,21 @@ const REPLY_HEADER =
 // Example: ' <a@example.com>' after a sender's name.
 const ADDRESS = /[<[(]|\S{1,64}@/;
 
-function parseHeader(line) {
-  const groups = HEADER.exec(
-    line.cells
-      .map((cell) => cell.text)
-      .join(' | ')
-      .replace(': | ', ': '),
-  )?.groups;
+function parseHeader({ cells }) {
+  const text = cells.map((cell) => cell.text).join(' | ');
+  const groups = HEADER.exec(text.replace(': | ', ': '))?.groups;
   const name = groups && getPhraseKey(groups.name);
-  const isHeader = [SENDER_NAMES, SUBJECT_NAMES, OTHER_NAMES].some((names) => names.includes(name));
-  return isHeader ? { name, value: groups.value } : undefined;
+  return HEADER_NAMES.includes(name) ? { name, value: groups.value } : undefined;
+}
+
+/** Returns the indexes of the headers around a subject. A repeated name starts the body. */
+function listBlockIndexes(headers, subjectIndex) {
+  const indexes = [subjectIndex];
+  const isNew = (header) => header && indexes.every((index) => headers[index].name !== header.name);
+  for (const step of [-1, 1]) {
+    for (let index = subjectIndex + step; isNew(headers[index]); index += step) indexes.push(index);
+  }
+  return indexes.length > 1 ? indexes : [];
 }
 
 /**
@@ -32,24 +38,19 @@ function parseHeader(line) {
  */
 export function removeForwardHeaders(lines) {
   const headers = lines.map(parseHeader);
-  const removedIndexes = new Set();
-  const original = {};
-  headers.forEach((header, index) => {
-    if (!SUBJECT_NAMES.includes(header?.name)) return;
-    let [first, last] = [index, index];
-    while (headers[first - 1] && index - first < OTHER_NAMES.length) first -= 1;
-    while (headers[last + 1] && last - index < 3) last += 1;
-    if (first === last) return;
-    for (let removed = first; removed <= last; removed += 1) removedIndexes.add(removed);
-    const sender = headers.slice(first, index).find(({ name }) => SENDER_NAMES.includes(name));
-    original.subject = header.value;
-    original.senderName = sender?.value.split(ADDRESS)[0].replaceAll('"', '') ?? '';
-  });
-  return {
-    ...original,
-    lines: lines.filter(
-      (line, index) =>
-        !removedIndexes.has(index) && !REPLY_HEADER.test(line.cells.at(-1)?.text ?? ''),
-    ),
-  };
+  const blocks = headers
+    .map((header, index) =>
+      SUBJECT_NAMES.includes(header?.name) ? listBlockIndexes(headers, index) : [],
+    )
+    .filter((indexes) => indexes.length > 0);
+  const headerIndexes = new Set(blocks.flat());
+  const bodyLines = lines.filter(
+    ({ cells }, index) => !headerIndexes.has(index) && !REPLY_HEADER.test(cells.at(-1)?.text ?? ''),
+  );
+  if (blocks.length === 0) return { lines: bodyLines };
+
+  const [subject, ...others] = blocks.at(-1).map((index) => headers[index]);
+  const sender = others.find(({ name }) => SENDER_NAMES.includes(name))?.value ?? '';
+  const senderName = sender.split(ADDRESS)[0].replaceAll('"', '');
+  return { lines: bodyLines, subject: subject.value, senderName };
 }

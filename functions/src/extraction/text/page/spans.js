@@ -89,6 +89,8 @@ export function claimToken(token) {
 
 /** Returns `{ cell, start, end, groups }` for each match of `pattern` in the folded text. */
 export function matchSpans(cell, pattern) {
+  // Most cells have no match, and `search` finds that out without copying the pattern.
+  if (cell.folded.search(pattern) < 0) return [];
   return Array.from(cell.folded.matchAll(pattern), ({ 0: text, index, groups }) => ({
     cell,
     start: index,
