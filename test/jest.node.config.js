@@ -5,5 +5,7 @@ export default {
   testEnvironment: 'node',
   setupFiles: ['<rootDir>/test/support/environment.js'],
   transform: {},
+  // The tests mostly wait for the emulators, so this holds on two cores too.
+  maxWorkers: 3,
   testTimeout: 60_000,
 };

@@ -28,5 +28,7 @@ export default {
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  // The tests mostly wait for the emulators, so this holds on two cores too.
+  maxWorkers: 3,
   testTimeout: 90_000,
 };

@@ -1,5 +1,6 @@
 // Connections to the emulators for one test file. Tests use random ids and never clear data.
 import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { deleteApp as deleteAdminApp } from 'firebase-admin/app';
 import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
@@ -7,6 +8,10 @@ import { terminate } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { connectAdmin } from '../../dev/admin.js';
 import { createEmulatorClients } from '../../dev/firebaseClients.js';
+
+// Under concurrent writes the Firestore emulator occasionally corrupts a gRPC stream ("Received
+// message larger than max"), and the SDK then waits a minute. The first failure is still printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 /** The functions' context on the project that the Functions emulator serves. */
 export const admin = connectAdmin();
