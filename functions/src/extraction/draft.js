@@ -41,11 +41,13 @@ function applyDefaults(defaults, values) {
  * Returns a draft of `type` with a default for every field that `fields` lacks. For a hotel,
  * `start` and `end` are check-in and check-out. An `end` with a time but no date is inferred later.
  * A supplement only fills gaps in other drafts, and never becomes a booking of its own.
+ * `isTruncated` is set when a limit left some of the draft's text unread.
  */
 export function createDraft(type, { start, end, details, ...fields } = {}) {
   const defaults = {
     source: 'text',
     isSupplement: false,
+    isTruncated: false,
     confirmationCode: null,
     travelers: [],
     isCancelled: false,

@@ -27,7 +27,7 @@ const PREDICATES = {
   'too-many-attachments': `has more than ${MAIL_LIMITS.attachments} attachments, so only the first ${MAIL_LIMITS.attachments} were read.`,
   'nested-too-deeply': `is forwarded more than ${MAIL_LIMITS.depth} levels deep, so it wasn’t read.`,
   'too-many-bookings': `lists more than ${PART_LIMITS.bookings} bookings, so only the first ${PART_LIMITS.bookings} were read.`,
-  'text-too-long': `is too long (over ${PART_LIMITS.textCharacters.toLocaleString('en')} characters), so only its beginning was read.`,
+  'text-too-long': 'is too long, so only its beginning was read.',
   'calendar-too-large': `is larger than ${PART_LIMITS.calendarBytes / KILOBYTE} KB, so it wasn’t read.`,
   'archive-too-large': `unpacks to more than a Wallet pass should (${PART_LIMITS.passBytes / KILOBYTE} KB of text, ${PART_LIMITS.passesPerBundle} passes), so it wasn’t read.`,
   'pdf-encrypted': 'is protected by a password, so it couldn’t be read.',

@@ -1,6 +1,7 @@
 import { getAirport } from '../../../domain/airports.js';
 import { isDoubtful, markDoubtful } from '../draft.js';
 import { PART_LIMITS } from '../problems.js';
+import { hasConflict } from './conflicts.js';
 import { finalizeDraft } from './finalize.js';
 import { groupDrafts } from './groupDrafts.js';
 import { mergeDrafts } from './mergeDrafts.js';
@@ -69,6 +70,16 @@ function isEmpty(draft) {
   return isBare(draft) && !hasDetails && !(draft.isCancelled && draft.confirmationCode);
 }
 
+/** Finalizes `drafts`. One from free text that conflicts with another booking needs review. */
+function finalizeDrafts(drafts) {
+  const bookings = drafts.map(finalizeDraft);
+  return drafts.map((draft, index) =>
+    draft.source === 'text' && hasConflict(bookings[index], bookings)
+      ? finalizeDraft(markDoubtful(draft, 'start'))
+      : bookings[index],
+  );
+}
+
 /** Merges the readings of all parts of one mail or photo into bookings, in order of their start. */
 export function assembleBookings(readings) {
   const facts = readings.flatMap((reading) => reading.facts);
@@ -80,9 +91,10 @@ export function assembleBookings(readings) {
     .map((draft) => resolveStatedOffsets(draft, printedTimes));
   const merged = applyBareCancellations(groupDrafts(drafts).map(mergeDrafts));
   const isOnlyType = merged.every((draft) => draft.type === merged[0].type);
-  return merged
+  const completed = merged
     .map((draft) => fillFromFacts(draft, facts, isOnlyType))
-    .map((draft) => markUnlisted(alignWithOtherFlights(draft, merged), merged))
-    .map(finalizeDraft)
-    .sort((first, second) => (first.startAt ?? '').localeCompare(second.startAt ?? ''));
+    .map((draft) => markUnlisted(alignWithOtherFlights(draft, merged), merged));
+  return finalizeDrafts(completed).sort((first, second) =>
+    (first.startAt ?? '').localeCompare(second.startAt ?? ''),
+  );
 }

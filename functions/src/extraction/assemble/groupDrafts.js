@@ -1,4 +1,5 @@
 // Finds the drafts that describe one booking.
+import { getAirlineOfFlight } from '../../../domain/airlines.js';
 import { getComparisonKey } from '../../../domain/text.js';
 import { isComplete, isDoubtful } from '../draft.js';
 import { getStationKey } from '../places/stations.js';
@@ -25,6 +26,15 @@ function isSameTrainNumber(first, second) {
   return TRAILING_NUMBER.exec(first)?.[0] === TRAILING_NUMBER.exec(second)?.[0];
 }
 
+/** "EZY871" and "U2871" are one flight, under the ICAO and the IATA code of its airline. */
+function isSameFlightNumber(first, second) {
+  const getIataNumber = (number) => {
+    const airline = getAirlineOfFlight(number);
+    return airline?.icao ? number.replace(airline.icao, airline.iata) : number;
+  };
+  return getIataNumber(first) === getIataNumber(second);
+}
+
 /** A trait adds `gain` to a match where two drafts agree on it, and takes `loss` where they differ. */
 function defineTrait(field, { gain, loss, isSame = isEqual, getValue }) {
   return { field, gain, loss, isSame, getValue: getValue ?? ((draft) => draft.details[field]) };
@@ -47,7 +57,7 @@ const CODE = defineTrait('confirmationCode', {
 
 const TRAITS_BY_TYPE = {
   flight: [
-    defineTrait('flightNumber', { gain: 3, loss: 0 }),
+    defineTrait('flightNumber', { gain: 3, loss: 0, isSame: isSameFlightNumber }),
     defineTrait('fromIata', { gain: 1, loss: 2 }),
     defineTrait('toIata', { gain: 1, loss: 2 }),
     START_DATE,

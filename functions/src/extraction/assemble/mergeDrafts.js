@@ -52,7 +52,9 @@ function findPrintedName(encodedName, printedNames) {
       getInitials(name) === getInitials(encodedName) &&
       listWords(name).some((word) => listWords(encodedName).includes(word)),
   );
-  const sameName = printedNames.find((name) => isSameTraveler(encodedName, name));
+  const sameName =
+    printedNames.find((name) => normalizeWords(name) === normalizeWords(encodedName)) ??
+    printedNames.find((name) => isSameTraveler(encodedName, name));
   return sameName ?? (similarNames.length === 1 ? similarNames[0] : undefined);
 }
 
@@ -62,13 +64,25 @@ function listUnique(values, isSame) {
   );
 }
 
+/** One part spells each value in one way, so its similar values are distinct. */
+function joinLists(drafts, getList, isSame) {
+  const entries = drafts.flatMap((draft) =>
+    getList(draft).map((value) => ({ value, partIndex: draft.partIndex })),
+  );
+  const isSameEntry = (first, second) =>
+    first.partIndex === second.partIndex
+      ? normalizeWords(first.value) === normalizeWords(second.value)
+      : isSame(first.value, second.value);
+  return listUnique(entries, isSameEntry).map(({ value }) => value);
+}
+
 /** Takes the list of the most trusted source, or a longer list from another that contains it. */
 function mergeLists(drafts, getList, isSame) {
   const sources = [...new Set(drafts.map((draft) => draft.source))];
   const lists = sources.map((source) => {
     const own = drafts.filter((draft) => draft.source === source && getList(draft).length > 0);
     const primary = own.filter((draft) => !draft.isSupplement);
-    return listUnique((primary.length > 0 ? primary : own).flatMap(getList), isSame);
+    return joinLists(primary.length > 0 ? primary : own, getList, isSame);
   });
   return lists.reduce((merged, list) => {
     const isSuperset =
@@ -138,6 +152,7 @@ export function mergeDrafts(drafts) {
   if (isCancelled && drafts.some((draft) => draft.source === 'markup' && !draft.isCancelled)) {
     doubtfulFields.push('confirmationCode');
   }
+  if (drafts.every((draft) => draft.isTruncated)) doubtfulFields.push('start');
   return createDraft(type, {
     source,
     confirmationCode: chooseField('confirmationCode', (draft) => draft.confirmationCode),

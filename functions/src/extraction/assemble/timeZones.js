@@ -1,6 +1,6 @@
-import { getAirport } from '../../../domain/airports.js';
 import { findAddressTimeZone } from '../places/addressTimeZone.js';
 import { findStation } from '../places/stations.js';
+import { findAirport } from '../text/entities/airportIndex.js';
 
 function findFirstTimeZone(addresses) {
   for (const address of addresses.filter(Boolean)) {
@@ -17,7 +17,7 @@ function findStationTimeZone(name) {
 // Each returns the zones at the start and at the end of a booking.
 const TIME_ZONE_FINDERS = {
   flight: ({ details }) =>
-    [details.fromIata, details.toIata].map((iata) => getAirport(iata)?.timeZone),
+    [details.fromIata, details.toIata].map((iata) => findAirport(iata)?.timeZone),
   hotel: ({ details, locationHints }) => [
     findFirstTimeZone([details.address, ...locationHints, details.name]),
   ],

@@ -37,13 +37,16 @@ function limitLines(lines) {
 /** Reads free text, up to the limit on its length. Facts take a second pass, so they are optional. */
 export function readLines(allLines, context, { needsFacts = true } = {}) {
   const lines = limitLines(allLines);
+  const drafts = readTextDrafts(lines, context);
+  const isTruncated = lines.length < allLines.length || drafts.some((draft) => draft.isTruncated);
   return createReading({
-    drafts: readTextDrafts(lines, context).map((draft) => ({
+    drafts: drafts.map((draft) => ({
       ...draft,
+      isTruncated,
       source: context.isOcr ? 'ocr' : 'text',
     })),
     facts: needsFacts ? [readTextFacts(lines, context)] : [],
-    problemCodes: lines.length < allLines.length ? ['text-too-long'] : [],
+    problemCodes: isTruncated ? ['text-too-long'] : [],
   });
 }
 

@@ -1,4 +1,4 @@
-import { AIRLINES, getAirline, normalizeFlightNumber } from '../../../domain/airlines.js';
+import { AIRLINES, normalizeFlightNumber } from '../../../domain/airlines.js';
 import { getComparisonKey } from '../../../domain/text.js';
 
 // Example: "0482", "ZY0482", "EZY482" or "482A".
@@ -11,7 +11,7 @@ const SEAT = /\b\d{1,3}(?: ?[A-Z]\b)?/gi;
 
 /**
  * Joins a flight number with its carrier: ("0482", { carrierCode: "ZY" }) → "ZY482". Returns
- * undefined when `text` is no flight number or no carrier is known.
+ * undefined when `text` is no flight number or no carrier is known. An ICAO code stays as printed.
  */
 export function buildFlightNumber(text, { carrierCode, airlineName } = {}) {
   const designator = normalizeFlightNumber(text ?? '');
@@ -23,7 +23,7 @@ export function buildFlightNumber(text, { carrierCode, airlineName } = {}) {
   const nameKey = airlineName && getComparisonKey(airlineName);
   const findByName = () => AIRLINES.find(({ name }) => getComparisonKey(name) === nameKey)?.iata;
   const carrier = groups && (groups.carrier ?? code ?? (nameKey && findByName()));
-  return carrier ? `${getAirline(carrier)?.iata ?? carrier}${groups.number}` : undefined;
+  return carrier ? `${carrier}${groups.number}` : undefined;
 }
 
 /** "007C, 07D" → ["7C", "7D"]. Placeholders such as "GATE", "INF" or "000" give none. */

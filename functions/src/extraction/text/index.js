@@ -64,7 +64,13 @@ export function readTextDrafts(lines, context) {
     const { type, range, tokens, ...fields } = booking;
     const confirmationCode = chooseConfirmationCode(references, booking, bookings);
     const isCancelled = announcesCancellation && !(replacementHeading?.index < range.lastLine);
-    const draft = createDraft(type, { ...fields, confirmationCode, travelers, isCancelled });
+    const draft = createDraft(type, {
+      ...fields,
+      confirmationCode,
+      travelers,
+      isCancelled,
+      isTruncated: page.isTruncated,
+    });
     // Two dates and a hotel's name alone could as well be an offer.
     const isUnproven = type === 'hotel' && !confirmationCode && travelers.length === 0;
     return isUnproven ? markDoubtful(draft, 'checkIn') : draft;

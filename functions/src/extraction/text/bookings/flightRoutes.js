@@ -3,7 +3,8 @@ import { isPlausibleFlight } from '../../plausibility.js';
 import { findAirport, hasClearFavorite, sortByProminence } from '../entities/airportIndex.js';
 
 const MAX_CANDIDATE_COUNT = 4;
-const MIN_CERTAIN_PLACE_WEIGHT = 1;
+// Without an arrival time, no flight duration backs the airports.
+const MIN_CERTAIN_PLACE_WEIGHTS = { withArrival: 1, withoutArrival: 2 };
 
 function getCurrentCode(iata) {
   return findAirport(iata).successor ?? iata;
@@ -33,7 +34,8 @@ function narrowCandidates(place, mentions) {
 export function chooseAirports(leg, mentions) {
   const ends = [leg.origin, leg.destination].map((place) => narrowCandidates(place, mentions));
   const routes = listPlausibleRoutes(...ends, leg.start, leg.end);
-  const isRouteCertain = leg.weight >= MIN_CERTAIN_PLACE_WEIGHT && !leg.isDoubtful;
+  const minWeight = MIN_CERTAIN_PLACE_WEIGHTS[leg.arrival ? 'withArrival' : 'withoutArrival'];
+  const isRouteCertain = leg.weight >= minWeight && !leg.isDoubtful;
   return ends.map((candidates, index) => {
     const codes =
       routes.length > 0 ? routes.map((route) => route[index]) : sortByProminence(candidates);

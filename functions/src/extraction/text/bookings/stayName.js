@@ -4,14 +4,15 @@ import { isAddressCell } from '../entities/addresses.js';
 import { listSentenceWords } from '../entities/properNames.js';
 import { isLabelCell, splitAtColon } from '../page/labels.js';
 import { createListMatcher, getPhraseKey } from '../page/phrases.js';
-import { findBest, getCellSpan, getSpanText } from '../page/spans.js';
+import { findBest, getCellSpan, getSpanText, listSpanWords } from '../page/spans.js';
 import { getLineDistance } from '../page/topics.js';
-import { HOST_PHRASES } from '../vocabulary/names.js';
+import { CHAIN_WORDS, HOST_PHRASES } from '../vocabulary/names.js';
 import { listNameCandidates, listLodgingWords } from './stayNameCandidates.js';
 
 const MAX_CANDIDATE_COUNT = 80;
 const MAX_HOST_WORD_COUNT = 10;
-const MIN_CERTAIN_SCORE = 2.8;
+const MIN_CERTAIN_SCORE = 3.2;
+const MIN_CERTAIN_SCORE_MARGIN = 0.7;
 const HINT_SCORES = {
   label: 5,
   prefix: 2.5,
@@ -21,11 +22,16 @@ const HINT_SCORES = {
   top: 0.6,
   phrase: 0,
 };
-const SCORES = { lodgingWord: 2, wholeCell: 1, repetition: 0.7, partOfAnother: -2.5 };
+const SCORES = { lodgingWord: 2, wholeCell: 1, repetition: 0.7, partOfAnother: -2.5, chain: -2 };
 const MAX_REPETITION_COUNT = 2;
 const MAX_LINE_DISTANCE = 40;
 
 const matchHostPhrases = createListMatcher(HOST_PHRASES);
+const matchChainWords = createListMatcher(CHAIN_WORDS);
+
+function isChainName(span) {
+  return matchChainWords(listSpanWords(span)).length > 0;
+}
 
 /** A private listing has a free-form title, directly above the line that names its host. */
 function findListingTitle(page) {
@@ -63,6 +69,7 @@ function scoreCandidate(page, { key, spans }, groups) {
   return (
     [...new Set(spans.map(({ hint }) => hint))].reduce((sum, hint) => sum + HINT_SCORES[hint], 0) +
     (listLodgingWords(first).length > 0 ? SCORES.lodgingWord : 0) +
+    (isChainName(first) ? SCORES.chain : 0) +
     (isWholeCell ? SCORES.wholeCell : 0) +
     (isPartOfAnother && !isWholeCell ? SCORES.partOfAnother : 0) +
     SCORES.repetition * Math.min(MAX_REPETITION_COUNT, Math.max(0, cellCount - 1))
@@ -75,6 +82,16 @@ function getDistance({ spans }, range) {
     (span) => getLineDistance(span, range) + (span.cell.line.index > range.lastLine ? 3 : 0),
   );
   return Math.min(MAX_LINE_DISTANCE, ...distances);
+}
+
+/** True when a different name, and not a variant of `best`, scores almost as well. */
+function hasRivalName(best, candidates) {
+  return candidates.some(
+    ({ key, score }) =>
+      !key.includes(best.key) &&
+      !best.key.includes(key) &&
+      score > best.score - MIN_CERTAIN_SCORE_MARGIN,
+  );
 }
 
 /**
@@ -93,6 +110,9 @@ export function findStayName(page, range, hasOtherStays) {
   return {
     name: getSpanText(best.spans[0]),
     cells: best.spans.map(({ cell }) => cell),
-    isDoubtful: best.score < MIN_CERTAIN_SCORE,
+    isDoubtful:
+      best.score < MIN_CERTAIN_SCORE ||
+      isChainName(best.spans[0]) ||
+      (!hasOtherStays && hasRivalName(best, scored)),
   };
 }

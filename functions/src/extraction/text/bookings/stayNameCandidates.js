@@ -7,7 +7,7 @@ import {
   listSentenceWords,
   startsInLowerCase,
 } from '../entities/properNames.js';
-import { isLabelCell, listFieldValues, splitAtColon } from '../page/labels.js';
+import { isLabelCell, listAdjacentKinds, listFieldValues, splitAtColon } from '../page/labels.js';
 import { createListMatcher } from '../page/phrases.js';
 import {
   getCellSpan,
@@ -35,8 +35,8 @@ const SENTENCE_TAIL =
   / (?:for|from|vom|pour|para|per|van|voor) .*$| (?:for|from|vom|on|in|am|du|del|le|el|dal|op|de|em|van)$/;
 // Example: "Das " in "Das Hotel Musterhof".
 const LEADING_ARTICLE = /^(?:das |die |der |l'|el |o |il |het )(?=hotel|pension|gast)/;
-// Example: "2 nights", "€ 120" or "file_name".
-const NON_NAME = /^\d{1,2} ?x? [a-z]|[€$£_]|\d[.,]\d|\d{5}/;
+// Example: "2 nights", "€ 120", "file_name" or "Rooms.com".
+const NON_NAME = /^\d{1,2} ?x? [a-z]|[€$£_]|\d[.,]\d|\d{5}|\.com\b/;
 
 const matchLodgingWords = createListMatcher(LODGING_WORDS);
 const matchPrefixes = createListMatcher(STAY_NAME_PREFIXES);
@@ -96,7 +96,9 @@ function listPrefixedNames(cell) {
 }
 
 function isPlainCell(cell) {
-  const isValue = cell.left && isLabelCell(cell.left);
+  const isValue =
+    (cell.left && isLabelCell(cell.left)) ||
+    listAdjacentKinds(getCellSpan(cell)).includes('traveler');
   return cell.tokens.length === 0 && !cell.text.includes(':') && !isValue && !isAddressCell(cell);
 }
 

@@ -13,6 +13,8 @@ const COMPOUND_STREET =
 // Example: "6020 Innsbruck", "1100-053 Lisboa", "SW7 0AA" or "CO 80249".
 const POSTAL_CODE =
   /\b\d{4,5}(?:-\d{3}| [a-z]{2})? [a-z]{3}|\b[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}\b|, [a-z]{2} \d{5}\b/;
+// Example: "Rechte Wienzeile 35, Vienna, Austria", whose street has no word that marks it as one.
+const NUMBERED_STREET = /^[a-z][a-z .'-]{4,40} \d{1,3}[a-z]?(?:, [a-z][a-z .'-]{2,30}){2,3}$/;
 // Example: " Phone +31 20 1234567" after an address.
 const TRAILING_PHONE = /[ ,·•-]{1,3}(?:phone|tel|telefon|telephone|telefono)\b.*$/i;
 // Example: "7".
@@ -26,7 +28,9 @@ export function isAddressCell(cell) {
     return false;
   const hasStreet =
     matchStreetWords(cell.words).length > 0 && (DIGIT.test(cell.text) || cell.text.includes(','));
-  const isAddress = hasStreet || COMPOUND_STREET.test(cell.folded) || POSTAL_CODE.test(cell.folded);
+  const isAddress =
+    hasStreet ||
+    [COMPOUND_STREET, NUMBERED_STREET, POSTAL_CODE].some((pattern) => pattern.test(cell.folded));
   return isAddress && listSentenceWords(getCellSpan(cell)).length === 0;
 }
 

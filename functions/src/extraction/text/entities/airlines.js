@@ -1,4 +1,4 @@
-import { AIRLINES, getAirline } from '../../../../domain/airlines.js';
+import { AIRLINES } from '../../../../domain/airlines.js';
 import { createPhraseMatcher, getPhraseKey, listVocabularyEntries } from '../page/phrases.js';
 import { findBest } from '../page/spans.js';
 import { AIRLINE_ALIASES } from '../vocabulary/airports.js';
@@ -17,20 +17,20 @@ const matchAnyNames = createPhraseMatcher([
   ...fullNameEntries.map(([key, iata]) => [key.replace(GENERIC_SUFFIX, ''), iata]),
 ]);
 
-/** Returns `{ airline, start, end }` for each airline that `cell` names, in full or in short. */
+/** Returns `{ iata, start, end }` for each airline that `cell` names, in full or in short. */
 export function listAirlineNames(cell, matchNames = matchAnyNames) {
   return matchNames(cell.words).map(({ values, start, end }) => ({
-    airline: getAirline(values[0]),
+    iata: values[0],
     start,
     end,
   }));
 }
 
-/** Returns the airline named nearest to `cell`, or else the one that the page names most. */
-export function findPageAirline(page, cell) {
+/** Returns the code of the airline named nearest to `cell`, or else the one that the page names most. */
+export function findPageCarrier(page, cell) {
   const scores = new Map();
   const addScore = (names, score) =>
-    names.forEach(({ airline }) => scores.set(airline, (scores.get(airline) ?? 0) + score));
+    names.forEach(({ iata }) => scores.set(iata, (scores.get(iata) ?? 0) + score));
   addScore(listAirlineNames(page.sender), 5);
   addScore(listAirlineNames(page.subject), 2);
   page.airlineNames ??= page.cells.map((other) => listAirlineNames(other, matchFullNames));
@@ -39,5 +39,5 @@ export function findPageAirline(page, cell) {
     if (isNear && other.words.length <= 6) addScore(listAirlineNames(other), 4);
     else addScore(page.airlineNames[other.index], 1);
   }
-  return findBest(scores.keys(), (airline) => scores.get(airline));
+  return findBest(scores.keys(), (iata) => scores.get(iata));
 }

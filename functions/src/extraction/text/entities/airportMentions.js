@@ -97,9 +97,14 @@ function mergeAdjacentMentions(mentions) {
   return merged;
 }
 
+/** "PSA" in "Operated by PSA Airlines" is no airport. */
+function isOperatorName({ cell, start }) {
+  return cell.labels.some(({ values, end }) => values.includes('operatedBy') && end === start - 1);
+}
+
 function isOtherField(span) {
   const kinds = listAdjacentKinds(span);
-  if (kinds.includes('transfer')) return true;
+  if (kinds.includes('transfer') || isOperatorName(span)) return true;
   return (
     !findKind(kinds, ROUTE_KINDS) && Boolean(findKind(kinds, ['traveler', 'name', 'reference']))
   );

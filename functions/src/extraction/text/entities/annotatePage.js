@@ -1,4 +1,4 @@
-import { listTokens } from '../page/spans.js';
+import { listTokens, MAX_TOKENS_PER_CELL } from '../page/spans.js';
 import { claimDates } from './dates.js';
 import { isProse } from './properNames.js';
 import { resolveDates } from './resolveDates.js';
@@ -17,6 +17,7 @@ export function annotatePage(page) {
   claimTimes(cells);
   for (const cell of cells) claimServiceNumbers(page, cell);
   claimBareTimes(cells);
+  page.isTruncated ||= cells.some(({ tokens }) => tokens.length >= MAX_TOKENS_PER_CELL);
   resolveDates(page, listTokens(cells, 'date'));
   markSupersededCells(page);
   cells.forEach(assignRoles);

@@ -15,8 +15,18 @@ const SHORT_YEAR = /[ '/-]{0,2}(?<shortYear>\d\d)(?![\da-z]|[:.]\d| ?[ap]\.?m\b|
 // Example: " - " or " au " between the two days of a range.
 const RANGE_SEPARATOR = / ?(?:[-–—]|to|bis(?: zum)?|au|al?|tot|t\/m) ?/;
 
-// Example: "2027-05-03".
-const ISO_DATE = /(?<!\d)(?<year>20\d\d)([-/.])(?<month>[01]?\d)\2(?<day>[0-3]?\d)(?!\d)/g;
+// Example: "2027-05-03" or "2027. 05. 03.".
+const ISO_DATE = /(?<!\d)(?<year>20\d\d)([-/]|\. ?)(?<month>[01]?\d)\2(?<day>[0-3]?\d)(?!\d)/g;
+// Example: "2027年5月3日".
+const IDEOGRAPHIC_DATE = /(?:(?<year>20\d\d)年 ?)?(?<month>[01]?\d)月 ?(?<day>[0-3]?\d)日/g;
+// Example: "2027. május 3." or "2027-May-03".
+const YEAR_MONTH_DAY = joinPatterns(
+  '(?<!\\d)(?<year>20\\d\\d)(?:\\. |-)',
+  MONTH,
+  '[ -]',
+  DAY,
+  '(?![\\d:])',
+);
 // Example: "May 3rd, 2027".
 const MONTH_DAY_YEAR = joinPatterns('\\b', MONTH, '[ -]?', DAY, '(?!\\d)', FULL_YEAR);
 // Example: "16 de mar. de 2026", "06MAY17" or "3 May".
@@ -42,8 +52,10 @@ const SLASHED_DAY_MONTH = /(?<![\d/])(?<first>[0-3]\d)(?<separator>\/)(?<second>
 // The first pattern that matches a piece of text claims it.
 const DATE_PATTERNS = [
   ISO_DATE,
+  IDEOGRAPHIC_DATE,
   MONTH_DAY_YEAR,
   DAY_MONTH,
+  YEAR_MONTH_DAY,
   MONTH_DAY,
   NUMERIC_DATE,
   DOTTED_DAY_MONTH,

@@ -2,15 +2,15 @@ import { getAirline } from '../../../../domain/airlines.js';
 import { findKind, findLabelKind, listAdjacentKinds } from '../page/labels.js';
 import { getFoldedText, getSpanText, isWholeCell } from '../page/spans.js';
 import { isWordCode } from '../vocabulary/serviceCodes.js';
-import { findPageAirline, listAirlineNames } from './airlines.js';
+import { findPageCarrier, listAirlineNames } from './airlines.js';
 
 /** How surely a text is the number of the booked flight. */
 export const FLIGHT_WEIGHTS = { labelled: 1, coded: 0.9, named: 0.8, loose: 0.5, codeshare: 0.4 };
 const MAX_DIGIT_COUNT = 4;
 // Example: the aircraft "A320", or the duration "8h00".
 const LOOKALIKE = /^(?:a ?[23]\d\d|b ?7\d\d|e ?[12]\d\d|q ?400|\dh\d\d)$/;
-// Example: " Inc " or " #" between an airline's name and a number.
-const NAME_GAP = /^(?: (?:inc|ltd|airlines?|airways)\.?)? #?$/;
+// Example: " Inc ", " (LH) " or " #" between an airline's name and a number.
+const NAME_GAP = /^(?: (?:inc|ltd|airlines?|airways)\.?| \([a-z\d]{2}\))?(?: -|,)? #?$/;
 // Example: "7".
 const DIGIT = /\d/;
 
@@ -68,27 +68,34 @@ function readCodedNumber(page, span) {
   return { value, weight: isCodeshare ? FLIGHT_WEIGHTS.codeshare : weight };
 }
 
-/** Returns the airline whose code fills the cell before a number that fills its own. */
+/** Returns the carrier code that fills the cell before a number that fills its own. */
 function findCodeBeside(span, kinds) {
   const { left } = span.cell;
   const isPair =
     isWholeCell(span) && left?.text.length === 2 && !findKind(kinds, ['seat', 'coach', 'other']);
-  return isPair ? getAirline(left.text.toUpperCase()) : undefined;
+  return isPair ? getAirline(left.text.toUpperCase())?.iata : undefined;
+}
+
+/** "Flight 1" counts the legs, but "Qantas flight 1" may be a flight number. */
+function readSingleDigit({ cell, end, groups }, kinds) {
+  if (!hasFlightLabel(kinds) || end < cell.text.length) return undefined;
+  const [name] = listAirlineNames(cell);
+  return name && { value: formatNumber(name.iata, groups.digits), weight: FLIGHT_WEIGHTS.loose };
 }
 
 /** Reads "Flight 2163" and "Delta 139", whose carrier is not part of the number. */
 function readBareNumber(page, span) {
   const { cell, groups } = span;
-  // "Flight 1" and "Flight 2" count the legs.
-  if (groups.digits.length < 2 || groups.digits.length > MAX_DIGIT_COUNT) return undefined;
+  if (groups.digits.length > MAX_DIGIT_COUNT) return undefined;
   const kinds = listAdjacentKinds(span);
+  if (groups.digits.length === 1) return readSingleDigit(span, kinds);
   const name = findAdjacentName(span);
-  const ownAirline = name?.airline ?? findCodeBeside(span, kinds);
-  if (!hasFlightLabel(kinds) && !ownAirline) return undefined;
-  const airline = ownAirline ?? listAirlineNames(cell)[0]?.airline ?? findPageAirline(page, cell);
+  const ownCarrier = name?.iata ?? findCodeBeside(span, kinds);
+  if (!hasFlightLabel(kinds) && !ownCarrier) return undefined;
+  const carrier = ownCarrier ?? listAirlineNames(cell)[0]?.iata ?? findPageCarrier(page, cell);
   const isInSentence = !hasFlightLabel(kinds) && name?.start > 0 && cell.words.length > 6;
   return {
-    value: airline ? formatNumber(airline.iata, groups.digits) : null,
+    value: carrier ? formatNumber(carrier, groups.digits) : null,
     weight: isInSentence ? FLIGHT_WEIGHTS.loose : FLIGHT_WEIGHTS.named,
   };
 }

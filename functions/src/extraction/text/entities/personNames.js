@@ -21,8 +21,10 @@ const NAME_END = / ?[([<·•:]| [-–—] |,? \S{0,20}\d|(?<=\p{L}{6})\. /u;
 const NAME_CHARACTERS = /^[\p{L} .'’/,-]+$/u;
 // Example: "DOE/JANE" or "Doe, Jane".
 const SURNAME_FIRST = /^(?<surname>[^/,]+)[/,](?<givenName>[^/,]+)$/;
+// Example: "DOE/JANE MRS" or "1.1DOE/JANE".
+export const SLASHED_NAME = /^(?:\d\.\d? ?)?[a-z][a-z -]{1,30}\/ ?[a-z][a-z .-]{1,30}$/;
 // Example: "MRS" in "DOE/JANEMRS".
-const JOINED_TITLE = /(?<=\/.{3,40})(?:mrs?|mstr|miss)$/i;
+const JOINED_TITLE = /(?<=\/.{3,40})(?:mrs?|ms|mstr|miss)$/i;
 // Example: " " or ". " between two words, or a comma left over from a removed title.
 const WORD_SEPARATOR = /[ .,]+/;
 // Example: the " / " that remains of "Mr/Mrs ".

@@ -23,6 +23,8 @@ const LETTER_CODE = /^[a-z]{6,8}$/i;
 const CODE_OPENING = /(?:^|[:#([] ?)$/;
 // Example: "#", "(" or "n. " before a code.
 const NUMBER_SIGN = /(?:[#(]|\bn[ro°]?\.? ?[o°]? )$/;
+// Example: "): " in "Booking code (needed at check-in): ".
+const REMARK_END = /\): ?$/;
 // Example: "VD7MQS" in "KQ/VD7MQS", as reservation systems print it.
 const CARRIER_LOCATOR = /(?<=^[a-z\d]{2}\/)[a-z\d]{6}$/g;
 // Example: " is" after a word.
@@ -78,7 +80,8 @@ function weighDistantLabel(span) {
     return neighbours.some((other) => other && hasReferenceLabel(other)) ? WEIGHTS.distant : 0;
   }
   const before = cell.folded.slice(0, start);
-  const isMarked = cell.index < 0 || COPULA.test(before) || NUMBER_SIGN.test(before);
+  const isMarked =
+    cell.index < 0 || [COPULA, NUMBER_SIGN, REMARK_END].some((sign) => sign.test(before));
   const isLabelled = DIGIT.test(getSpanText(span)) && findLabelKind(span, ['reference', 'booking']);
   return isMarked && isLabelled ? WEIGHTS.distant : 0;
 }

@@ -1,6 +1,7 @@
-import { findLabelKind, listAdjacentKinds } from '../page/labels.js';
+import { findAlignedCell, findLabelKind, listAdjacentKinds } from '../page/labels.js';
 import { getCellSpan, getSpanText, isOverlapping, matchSpans } from '../page/spans.js';
 import { readPersonName } from './personNames.js';
+import { listTravelers } from './travelers.js';
 
 // Example: "23C", "048-L" or "7 A".
 const AIRCRAFT_SEAT =
@@ -30,8 +31,8 @@ function hasLabelNearby(cell, kind) {
   );
 }
 
-/** An unlabelled seat counts below a seat, beside a name, or under a heading about seats. */
-function isAircraftSeat(page, span, acceptedSeats) {
+/** An unlabelled seat counts below a seat, beside or below a name, or under a heading about seats. */
+function isAircraftSeat(page, span, acceptedSeats, travelers) {
   const kind = findLabelKind({ ...span, kind: 'seat' }, ['seat', ...RIVAL_KINDS]);
   if (kind) return kind === 'seat' && !COACH_FIELD.test(span.cell.folded);
   const { line } = span.cell;
@@ -40,16 +41,21 @@ function isAircraftSeat(page, span, acceptedSeats) {
   const isOwnCell = isLastWord && span.start === 0 && line.cells.length > 1;
   const isListed = () =>
     hasLabelNearby(span.cell, 'seat') || readPersonName(page, getCellSpan(line.cells[0]));
+  const above = findAlignedCell(span.cell, line.previous);
+  const isUnderName =
+    span.start === 0 && above && travelers.includes(readPersonName(page, getCellSpan(above)));
+  if (isUnderName) return true;
   return (isLastWord && continuesList) || (isOwnCell && Boolean(isListed()));
 }
 
 /** Returns the spans of the flight seats in `page`, each with its `value`. */
 export function listAircraftSeats(page) {
   const seats = [];
+  const travelers = listTravelers(page);
   for (const cell of page.cells.filter(({ isSuperseded }) => !isSuperseded)) {
     for (const span of matchSpans(cell, AIRCRAFT_SEAT).filter(isFree)) {
       const value = `${Number(span.groups.row)}${span.groups.letter.toUpperCase()}`;
-      if (isAircraftSeat(page, span, seats)) seats.push({ ...span, value });
+      if (isAircraftSeat(page, span, seats, travelers)) seats.push({ ...span, value });
     }
   }
   return seats;

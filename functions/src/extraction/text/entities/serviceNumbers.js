@@ -2,9 +2,9 @@ import { claimToken, matchSpans } from '../page/spans.js';
 import { readFlightNumber } from './flightNumbers.js';
 import { readTrainNumber } from './trainNumbers.js';
 
-// Example: "TP 1351", "U2-8714" or "EZY871".
+// Example: "TP 1351", "U2-8714", "EZY871" or, with an operational suffix, "BA0954A".
 const CODED_NUMBER =
-  /(?<![a-z\d])(?<carrier>[a-z]{2,3}|[a-z]\d|\d[a-z])(?<gap> ?-? ?)(?<digits>\d{1,5})(?![a-z\d]|[.,:]\d)/g;
+  /(?<![a-z\d])(?<carrier>[a-z]{2,3}|[a-z]\d|\d[a-z])(?<gap> ?-? ?)(?<digits>\d{1,5})(?=(?:(?<=[a-z]\d{4})[a-z])?(?![a-z\d]))(?![.,:]\d)/g;
 // Example: "2163" in "Flight 2163".
 const BARE_NUMBER = /(?<![a-z\d.,:/+€$£-])(?<digits>\d{1,6})(?![a-z\d]|[.,:]\d)/g;
 // Example: the "O" of "LH4O0".

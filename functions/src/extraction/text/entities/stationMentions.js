@@ -25,7 +25,7 @@ const matchStationWords = createListMatcher(STATION_WORDS);
 function isOtherField(span) {
   const kinds = listAdjacentKinds(span);
   return (
-    kinds.includes('name') ||
+    Boolean(findKind(kinds, ['name', 'reference'])) ||
     (!findKind(kinds, ROUTE_KINDS) && Boolean(findKind(kinds, OTHER_KINDS)))
   );
 }

@@ -7,6 +7,7 @@ import {
   getSpanText,
   listFragments,
   listSpanWords,
+  listTokens,
   listWithin,
   splitSpan,
   trimSpan,
@@ -34,7 +35,7 @@ const AFFIX_KINDS = ['departure', 'arrival', 'outbound', 'return', 'time', 'date
 const MAX_WORD_COUNT = 7;
 // Example: " → ", " - " or " to ".
 const ROUTE_SEPARATOR =
-  / ?(?:[→➔➝➜⇒►▶>]|<>) ?| [-–—] | (?:to|nach|naar|vers|para|a(?! coruna)|per) /g;
+  / ?(?:[→➔➝➜➞⟶⇒⇨►▶›»↔⇄>]|<>) ?| [-–—] | (?:to|nach|naar|vers|para|a(?! coruna)|per) /g;
 // Example: " · " or ": " between unrelated items of one cell.
 const ITEM_SEPARATOR = /[·•;!?]|: /g;
 // Example: ", Gleis 7" or " (platform 2)".
@@ -42,6 +43,8 @@ const TRAILING_DETAIL =
   /[ ,(]{1,3}(?:platform|plat|track|gleis|gl|voie|quai|via|anden|linha|binario|bin|spoor|perron|coach|wagen|voiture|coche|carrozza|seat)\b\.? ?(?:[a-z]?\d.*)?$| \([^)]*$/;
 // Example: "7".
 const DIGIT = /\d/;
+// Example: "Heathrow Terminal 5", "Paris Montparnasse 1 et 2" or "Aéroport CDG 2 TGV".
+const NUMBERED_STATION = /^[a-z'.-]{3,}(?: [a-z'.-]+){1,4} \d(?: (?:et|and|&) \d| tgv)?$/;
 // Example: "Northern Vale Railway".
 const SERVICE_NAME = /\b(?:railways?|rail|trains|express|intercity|eurocity|sprinter|regionale?)$/;
 
@@ -88,9 +91,19 @@ function cleanName(span, isDestination) {
   return stripTrailingDetail(stripLabels(cutFromSentence(span, isDestination)));
 }
 
+/** A name may end in a digit when a time stands beside it. */
+function isNumberedStation(span) {
+  const hasTime = listTokens(span.cell.line.cells, 'time').length > 0;
+  const hasSeatLabel = listWithin(span.cell.labels, span).some(({ values }) =>
+    findKind(values, ['seat', 'coach']),
+  );
+  return hasTime && !hasSeatLabel && NUMBERED_STATION.test(getFoldedText(span));
+}
+
 function isStationName(page, span) {
   const text = getSpanText(span);
-  if (!isProperName(span, MAX_WORD_COUNT) || DIGIT.test(text)) return false;
+  if (!isProperName(span, MAX_WORD_COUNT)) return false;
+  if (DIGIT.test(text) && !isNumberedStation(span)) return false;
   const isService =
     isTrainCategory(span) ||
     SERVICE_NAME.test(getFoldedText(span)) ||

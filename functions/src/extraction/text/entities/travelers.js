@@ -8,11 +8,13 @@ import {
 import { getPhraseKey } from '../page/phrases.js';
 import { getCellSpan, getSpanText } from '../page/spans.js';
 import { listAddressees, matchGreetings } from './addressees.js';
+import { listImpliedNames } from './impliedNames.js';
 import {
   formatPersonName,
   matchPassengerTypes,
   matchTitles,
   readPersonNames,
+  SLASHED_NAME,
 } from './personNames.js';
 
 const MAX_LIST_LINE_COUNT = 14;
@@ -20,8 +22,6 @@ const MAX_MARKED_WORD_COUNT = 30;
 const MAX_TYPED_WORD_COUNT = 9;
 const MAX_HEADING_WORD_COUNT = 4;
 const NAME_LABEL_KINDS = ['traveler', 'name', 'filler', 'from', 'to', 'booking'];
-// Example: "DOE/JANE MRS" or "1.1DOE/JANE".
-const SLASHED_NAME = /^(?:\d\.\d? ?)?[a-z][a-z -]{1,30}\/ ?[a-z][a-z .-]{1,30}$/;
 // Example: "(" or ", " before "Adult".
 const TYPE_OPENING = /[(,-] ?$/;
 // Example: "Coach 5" or "Seat: 17".
@@ -30,6 +30,8 @@ const NUMBERED_FIELD = /^[a-z]+:? \d/;
 const FIELD_WITH_VALUE = /: .|\d/;
 // Example: "Travel time: ".
 const FIELD_START = /^[^:(,-]{1,25}: /;
+// Example: "22A" in "22A Economy".
+const NUMBERED_VALUE = /\d+[a-z]?/gi;
 // Example: "Ana" or "de Vries".
 const NAME_PART = /^[a-z][a-z '-]{1,30}$/;
 
@@ -50,7 +52,8 @@ function isAboutOtherField({ text, labels, topics, isPlace, isProse }) {
 /** Follows a list of names down its column, until it breaks off and its layout does not recur. */
 function listFollowingNames(page, firstCell) {
   const isUpperCase = ({ text }) => text === text.toUpperCase();
-  const getNextText = (line) => line.next?.cells[0].text;
+  const getNextText = (line) =>
+    findAlignedCell(firstCell, line.next)?.text.replace(NUMBERED_VALUE, '0');
   const { index } = firstCell.line;
   let isUnbroken = true;
   return page.lines.slice(index + 1, index + 1 + MAX_LIST_LINE_COUNT).flatMap((line) => {
@@ -60,7 +63,8 @@ function listFollowingNames(page, firstCell) {
     const isOtherRow = cell?.left ? isLabelCell(cell.left) : firstCell.left && cell?.right;
     const names = isAlike && !isOtherRow ? readPersonNames(page, getCellSpan(cell)) : [];
     isUnbroken &&= names.length > 0;
-    return isUnbroken || getNextText(line) === getNextText(firstCell.line) ? names : [];
+    const isRecurring = getNextText(line) && getNextText(line) === getNextText(firstCell.line);
+    return isUnbroken || isRecurring ? names : [];
   });
 }
 
@@ -72,6 +76,12 @@ function readSplitValue(page, span) {
   return isName ? [formatPersonName(parts.map((cell) => cell.text).join(' '))] : [];
 }
 
+/** True for a line such as "Adult(s)" between a heading and its names. */
+function isTypeHeading(line) {
+  const words = line?.cells[0].words.filter(({ text }) => text.length > 1);
+  return words?.length === 1 && matchPassengerTypes(words).length === 1;
+}
+
 /** Reads the list under a heading such as "Passengers and extras". */
 function listHeadedNames(page) {
   const isHeading = ({ words, labels, text }) =>
@@ -80,14 +90,21 @@ function listHeadedNames(page) {
     labels[0].values.includes('traveler') &&
     !FIELD_WITH_VALUE.test(text);
   return page.cells.filter(isHeading).flatMap(({ line }) => {
-    const cell = line.next?.cells[0];
+    const firstLine = isTypeHeading(line.next) ? line.next.next : line.next;
+    const cell = firstLine?.cells[0];
     const names = cell && !isAboutOtherField(cell) ? readPersonNames(page, getCellSpan(cell)) : [];
     return names.length > 0 ? [...names, ...listFollowingNames(page, cell)] : [];
   });
 }
 
+/** "Member #" or "Issued by" after "Passenger" is the label of another field. */
+function isNextLabel({ text, labels: [label] }) {
+  return text.endsWith('#') || (label?.start === 0 && label.values.includes('unrelatedTime'));
+}
+
 function listLabelledNames(page) {
   const names = listFieldValues(page.cells, isTravelerLabel).flatMap((span) => {
+    if (isNextLabel(span.cell)) return [];
     const ownNames = readPersonNames(page, span);
     if (ownNames.length === 0) return readSplitValue(page, span);
     return [...ownNames, ...listFollowingNames(page, span.cell)];
@@ -105,8 +122,14 @@ function listLabelledNames(page) {
 
 /** Joins the columns or fields "First name" and "Last name". */
 function listComposedNames(page) {
+  const inlineFields = page.cells
+    .filter((cell) => !isLabelCell(cell) && !cell.text.includes(':'))
+    .map((cell) => splitLeadingLabels(getCellSpan(cell)));
   const listValues = (kind) =>
-    listFieldValues(page.cells, (kinds) => kinds.includes(kind))
+    [
+      ...listFieldValues(page.cells, (kinds) => kinds.includes(kind)),
+      ...inlineFields.filter(({ kinds }) => kinds.includes(kind)).map(({ value }) => value),
+    ]
       .filter((span) => NAME_PART.test(span.cell.folded.slice(span.start)))
       .map(getSpanText);
   // Beside a first name, "Nom" and "Name" mean the surname.
@@ -158,7 +181,8 @@ function listMarkedNames(page) {
 /** Returns the names of the travelers. The person greeted counts only when no other is named. */
 export function listTravelers(page) {
   const named = [...listLabelledNames(page), ...listComposedNames(page), ...listMarkedNames(page)];
-  const names = named.length > 0 ? named : listAddressees(page).slice(0, 1);
+  const implied = named.length > 0 ? named : listImpliedNames(page);
+  const names = implied.length > 0 ? implied : listAddressees(page).slice(0, 1);
   const getKey = (name) => getPhraseKey(name).split(' ').sort().join();
   return [...new Map(names.map((name) => [getKey(name), name])).values()];
 }

@@ -70,7 +70,8 @@ function readLegs(page, sequences, mode, isLenient) {
     const { date, isDoubtful } = findStartDate(page, leg, legs[index - 1], tokens, mode);
     leg.start = { date, time: leg.departure?.value };
     leg.end = { date: leg.endDate?.value, time: leg.arrival?.value };
-    leg.isDateDoubtful = isDoubtful || (isLenient && !(leg.number && leg.arrival));
+    leg.isDateDoubtful =
+      isDoubtful || leg.hasRivalTime || (isLenient && !(leg.number && leg.arrival));
     leg.range = getCoreRange(leg);
   });
   const keptLegs = removeRepeatedLegs(legs.filter(mode.isLeg), mode);
@@ -90,7 +91,7 @@ function readLegs(page, sequences, mode, isLenient) {
 export function findLegs(page, mode, usedTokens) {
   const tokensByCell = collectLegTokens(page, mode, usedTokens);
   if (tokensByCell.size === 0) return [];
-  const sequences = listReadingOrders(page).map((rows) => sequenceTokens(rows, tokensByCell));
+  const sequences = listReadingOrders(page).map((rows) => sequenceTokens(page, rows, tokensByCell));
   const { legs, strayTimes } = readLegs(page, sequences, mode, false);
   if (!legs.some(({ origin, destination }) => origin && destination)) {
     return readLegs(page, sequences.slice(0, 1), mode, true).legs;

@@ -75,11 +75,16 @@ function splitTransferRow(tokens) {
   ];
 }
 
-/** Returns the tokens in the reading order `rows`, each with its `row` and `index`. */
-export function sequenceTokens(rows, tokensByCell) {
-  return rows
+/**
+ * Returns the tokens in the reading order `rows`, each with its `row` and `index`. Sets
+ * `page.isTruncated` when a time lies past `MAX_TOKEN_COUNT`.
+ */
+export function sequenceTokens(page, rows, tokensByCell) {
+  const entries = rows
     .flatMap((cells) => splitTransferRow(cells.flatMap((cell) => tokensByCell.get(cell) ?? [])))
-    .flatMap((tokens, row) => tokens.map((token) => ({ token, row })))
+    .flatMap((tokens, row) => tokens.map((token) => ({ token, row })));
+  page.isTruncated ||= entries.slice(MAX_TOKEN_COUNT).some(({ token }) => token.kind === 'time');
+  return entries
     .slice(0, MAX_TOKEN_COUNT)
     .map(({ token, row }, index) => ({ ...token, row, index }));
 }

@@ -76,6 +76,7 @@ export function readLeg(run, mode, isLenient) {
     isLenient,
     number: number.number,
     hasRivalNumber: number.hasRivalNumber,
+    hasRivalTime: times.hasRivalTime,
     departure,
     arrival,
     startDate,

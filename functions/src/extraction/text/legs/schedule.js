@@ -3,6 +3,7 @@ import { getDaysBetween } from '../../../../domain/time.js';
 import { findBest } from '../page/spans.js';
 
 const MINUTES_PER_DAY = 24 * 60;
+const MAX_DEADLINE_LEAD_MINUTES = 120;
 const MAX_ARRIVAL_DAY_OFFSET = 3;
 // A duration differs from the difference of two local times by the offset between their zones.
 const ZONE_OFFSET_MINUTES = [-60, 0, 60];
@@ -40,9 +41,26 @@ function dropDuration(times) {
   return times.filter((time) => time !== duration);
 }
 
-/** Returns `{ departure, arrival, score }` for the time tokens of a leg. */
+/** Drops a check-in deadline: a further time on the row of the first, and shortly before it. */
+function dropDeadlines(times) {
+  const [first] = times;
+  const isDeadline = (time) => {
+    const leadMinutes = toMinutes(first) - toMinutes(time);
+    return (
+      !time.role &&
+      time.row === first.row &&
+      leadMinutes > 0 &&
+      leadMinutes <= MAX_DEADLINE_LEAD_MINUTES
+    );
+  };
+  if (times.length < 3) return times;
+  const kept = times.filter((time) => !isDeadline(time));
+  return kept.length >= 2 ? kept : times;
+}
+
+/** Returns `{ departure, arrival, hasRivalTime, score }` for the time tokens of a leg. */
 export function readTimes(tokens) {
-  const times = dropDuration(listDistinctTimes(tokens));
+  const times = dropDuration(dropDeadlines(listDistinctTimes(tokens)));
   const findRole = (role) => times.find((time) => time.role === role);
   const departure = findRole('departure') ?? findRole(undefined);
   if (!departure) return { score: times.length * SCORES.extraTime };
@@ -58,7 +76,9 @@ export function readTimes(tokens) {
     (arrival ? SCORES.arrival : 0) +
     (isReversed ? SCORES.reversedTimes : 0) +
     times.reduce((total, time) => total + getTimeScore(time), 0);
-  return { departure, arrival, score };
+  // Of three unlabelled times, the first may as well be the boarding time.
+  const hasRivalTime = !departure.role && times.filter((time) => !time.role).length > 2;
+  return { departure, arrival, hasRivalTime, score };
 }
 
 /** True when a table prints `date` directly above or below `time`. */

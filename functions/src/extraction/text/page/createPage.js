@@ -1,17 +1,17 @@
 // A page is a text as cells that know their words, labels and neighbours. A span is any part of a
 // cell: `{ cell, start, end }`.
+import { FURTHER_LABELS, FURTHER_TOPICS } from '../vocabulary/furtherLanguages.js';
 import { LABELS } from '../vocabulary/labels.js';
 import { TOPICS } from '../vocabulary/topics.js';
 import { restoreTables } from './flattenedTables.js';
 import { createPhraseMatcher, foldText, listVocabularyEntries, splitWords } from './phrases.js';
-import { reflowLines } from './reflow.js';
+import { MAX_CELL_LENGTH, reflowLines } from './reflow.js';
 import { isCovered } from './spans.js';
 
-// An itinerary comes early; whatever lies past these limits is small print.
+// A page past one of the first three limits is read up to it, and has `isTruncated` set.
 const MAX_LINE_COUNT = 3000;
 const MAX_CELLS_PER_LINE = 150;
 const MAX_CELL_COUNT = 3000;
-const MAX_CELL_LENGTH = 600;
 const MAX_LABEL_WORD_COUNT = 10;
 
 // Example: "<https://example.com/a>" or "(ana@example.com)".
@@ -29,8 +29,8 @@ const MIXED_CASE = /\p{Lu}\p{Ll}/u;
 // Example: the "1" of "Passenger 1".
 const ORDINAL = /^\d$/;
 
-const matchLabels = createPhraseMatcher(listVocabularyEntries(LABELS));
-const matchTopics = createPhraseMatcher(listVocabularyEntries(TOPICS));
+const matchLabels = createPhraseMatcher([LABELS, FURTHER_LABELS].flatMap(listVocabularyEntries));
+const matchTopics = createPhraseMatcher([TOPICS, FURTHER_TOPICS].flatMap(listVocabularyEntries));
 
 function listKinds(labels) {
   return labels.flatMap((label) => label.values).filter((kind) => kind !== 'filler');
@@ -103,12 +103,14 @@ function createDetachedCell(text) {
   return Object.assign(cell, { index: -1, line: { cells: [cell], index: -1 } });
 }
 
-/** Returns the cells of each line that has any content, up to the limits on a page's size. */
+/** Returns `{ rows, isTruncated }`, with the cells of each line that has any content. */
 function createRows(lines) {
   const rows = [];
   let cellCount = 0;
+  let isTruncated = lines.length > MAX_LINE_COUNT;
   for (const rawCells of reflowLines(lines.slice(0, MAX_LINE_COUNT))) {
-    if (cellCount >= MAX_CELL_COUNT) break;
+    if (cellCount >= MAX_CELL_COUNT) return { rows, isTruncated: true };
+    isTruncated ||= rawCells.length > MAX_CELLS_PER_LINE;
     const cells = rawCells
       .slice(0, MAX_CELLS_PER_LINE)
       .map((cell) => createCell(cell.text, cell))
@@ -116,11 +118,12 @@ function createRows(lines) {
     cellCount += cells.length;
     if (cells.length > 0) rows.push(cells);
   }
-  return rows;
+  return { rows, isTruncated };
 }
 
 /** Builds the page for `lines`. The subject and the sender's name are cells outside its lines. */
 export function createPage(lines, { referenceDate, subject, senderName, isOcr = false }) {
+  const { rows, isTruncated } = createRows(lines);
   const page = {
     lines: [],
     cells: [],
@@ -128,8 +131,9 @@ export function createPage(lines, { referenceDate, subject, senderName, isOcr = 
     sender: createDetachedCell(senderName),
     referenceDate,
     isOcr,
+    isTruncated,
   };
-  for (const cells of restoreTables(createRows(lines))) appendLine(page, cells);
+  for (const cells of restoreTables(rows)) appendLine(page, cells);
   page.hasMixedCase = page.cells.some((cell) => MIXED_CASE.test(cell.text));
   return page;
 }

@@ -1,5 +1,6 @@
 // Undoes typography that hides the structure of a text: wrapped sentences, dot leaders and bullets.
 
+export const MAX_CELL_LENGTH = 600;
 const MIN_WRAPPED_LENGTH = 58;
 const MAX_WRAPPED_LENGTH = 110;
 const MIN_WRAPPED_WORD_COUNT = 10;
@@ -15,6 +16,8 @@ const FIELD_START = /^[^:]{1,25}: /;
 const LEADER = /(?<!\.)\.{4,}:? ?/;
 // Example: " · " in "Seat 12A · Gate 4".
 const BULLET = / [·•] /;
+// Example: the whole words in the first 600 characters of a paragraph, or one longer link.
+const CELL_CHUNK = new RegExp(`\\S.{0,${MAX_CELL_LENGTH - 1}}(?=\\s|$)|\\S+`, 'g');
 
 function isWrapped(line, next) {
   if (line.cells.length !== 1 || next?.cells.length !== 1) return false;
@@ -47,6 +50,19 @@ function splitCells({ cells }) {
   );
 }
 
+/** Returns `cells` as rows: the text of a cell past `MAX_CELL_LENGTH` continues on rows below. */
+function wrapLongCells(cells) {
+  const chunksByCell = cells.map((cell) =>
+    cell.text.length > MAX_CELL_LENGTH
+      ? (cell.text.match(CELL_CHUNK) ?? []).map((text) => ({ ...cell, text }))
+      : [cell],
+  );
+  return [
+    chunksByCell.flatMap((chunks) => chunks.slice(0, 1)),
+    ...chunksByCell.flatMap((chunks) => chunks.slice(1).map((chunk) => [chunk])),
+  ];
+}
+
 /** Returns the cells of each line, with wrapped lines joined and run-together cells split. */
 export function reflowLines(lines) {
   const paragraphs = [];
@@ -58,5 +74,5 @@ export function reflowLines(lines) {
       paragraphs.push({ cells: line.cells });
     }
   });
-  return paragraphs.map(splitCells);
+  return paragraphs.map(splitCells).flatMap(wrapLongCells);
 }

@@ -1,4 +1,4 @@
-const MAX_TOKENS_PER_CELL = 16;
+export const MAX_TOKENS_PER_CELL = 16;
 // Example: " - " or ": " at the start of a text.
 const LEADING_PUNCTUATION = /^[^\p{L}\p{N}]+/u;
 // Example: " (" or "," at the end of a text. A closing bracket or full stop belongs to the text.

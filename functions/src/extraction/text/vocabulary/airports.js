@@ -169,12 +169,14 @@ export const NON_AIRPORT_CODES = `eur, usd, gbp, chf, sek, nok, dkk, pln, czk, b
   idr, inr, thb, mxn, clp, cop, zar, nzd, sgd, hkd, huf, nva, nvb, tag, nos, ida, suv, gps, adt, chd, inf, pax, mrs, dep, arr, ref, tel, fax, usa, uae, klm, sas, tui, ltd, inc, mon, tue, wed
   thu, fri, sat, sun, jan, feb, mar, apr, jun, jul, aug, sep, oct, nov, dec, hrs, kgs, pcs, tkt`;
 
-/** Short names of airlines, by code. */
+/** Short and former names of airlines, by code. */
 export const AIRLINE_ALIASES = {
+  '4U': 'Germanwings',
   AA: 'American',
+  AB: 'Air Berlin, airberlin',
   AS: 'Alaska',
   AD: 'Azul',
-  AZ: 'ITA',
+  AZ: 'ITA, Alitalia',
   B6: 'JetBlue',
   DL: 'Delta',
   DY: 'Norwegian',
@@ -185,10 +187,12 @@ export const AIRLINE_ALIASES = {
   LA: 'LATAM',
   LS: 'Jet2',
   LX: 'Swiss',
-  NK: 'Spirit',
+  NK: 'Spirit, Spirit Airlines',
   OS: 'Austrian',
   SK: 'SAS',
   TP: 'TAP, TAP Air Portugal',
   UA: 'United',
+  US: 'US Airways',
+  VX: 'Virgin America',
   WN: 'Southwest',
 };

@@ -2,7 +2,7 @@ import { getPhraseKey, parsePhraseList } from '../page/phrases.js';
 
 const LOCALES = ['en', 'de', 'de-AT', 'fr', 'es', 'pt', 'it', 'nl', 'sv', 'da', 'nb'];
 // Abbreviations in these languages collide with ordinary words, so only full names are read.
-const FULL_NAME_LOCALES = ['tr', 'pl', 'cs', 'fi', 'ro'];
+const FULL_NAME_LOCALES = ['tr', 'pl', 'cs', 'fi', 'ro', 'hu'];
 const IRREGULAR_MONTH_NAMES = { mrz: 3, maerz: 3, fev: 2, sept: 9, setiembre: 9 };
 const IRREGULAR_WEEKDAY_NAMES = ['tues', 'weds', 'thur', 'thurs', 'feira'];
 

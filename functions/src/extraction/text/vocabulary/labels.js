@@ -8,12 +8,11 @@ const JOURNEY_LABELS = {
     take off, takes off, std, etd, origin, abflug, abflugzeit, abflugdatum, abflughafen, abflugort
     abfahrt, abfahrtszeit, abfahrtsbahnhof, startbahnhof, start, ab, décollage, origine, salida
     sale, origen, partida, saída, origem, partenza, parte, vertrek, vertrektijd, vertrekdatum
-    vertrekt, vertrekstation, odjezd, odjazd, avgång, afgang`,
+    vertrekt, vertrekstation`,
   arrival: `arrival, arrivals, arrive, arrives, arriving, arr, ar, lands, landing, eta, destination
     ankunft, ankunftszeit, ankunftsdatum, ankunftsort, zielflughafen, zielbahnhof, ziel, an
     landung, arrivée, atterrissage, llegada, llega, destino, chegada, chega, arrivo, arriva
-    destinazione, aankomst, aankomsttijd, aankomstdatum, aankomststation, bestemming, příjezd
-    przyjazd, ankomst`,
+    destinazione, aankomst, aankomsttijd, aankomstdatum, aankomststation, bestemming`,
   from: 'from, von, vom, de, du, depuis, desde, del, da, dal, dalle, van, vanaf',
   to: `to, until, till, nach, bis, à, au, vers, jusqu'au, hasta, hacia, al, para, até, per, alle
     naar, tot, t/m`,
@@ -24,7 +23,7 @@ const JOURNEY_LABELS = {
   flight: `flight, flights, flt, flug, flüge, flugnummer, flugnr, vol, vols, vuelo, vuelos, voo
     voos, volo, voli, vlucht, vluchten, vluchtnummer, vluchtnr`,
   train: `train, trains, service, zug, zugnummer, zugnr, produkte, tren, comboio, trem, treno
-    trein, treinnummer, tåg, tog, pociąg, vlak`,
+    trein, treinnummer`,
   transfer: `change planes, change of planes, change at, connecting in, layover in, stopover in
     stop in, umstieg in, umsteigen in, zwischenstopp, correspondance à, escale à, escala en
     cambio de avión, escala em, conexão em, troca de avião, scalo a, overstap in, overstappen in`,
@@ -36,9 +35,9 @@ const JOURNEY_LABELS = {
     vettore, luchtvaartmaatschappij, maatschappij, vervoerder`,
   seat: `seat, seats, berth, sitz, sitze, sitzplatz, sitzplätze, platz, plätze, pl, siège, sièges
     place, places, asiento, asientos, plaza, plazas, assento, assentos, lugar, lugares, poltrona
-    posto, posti, stoel, stoelen, stoelnummer, zitplaats, zitplaatsen, plaats, plaatsen, sedadla, místo, miejsce, plats, plads`,
+    posto, posti, stoel, stoelen, stoelnummer, zitplaats, zitplaatsen, plaats, plaatsen`,
   coach: `coach, carriage, car, wagon, wagen, wg, voiture, voit, coche, vagón, carruagem, vagão
-    carrozza, carr, rijtuig, vůz, vagn, vogn`,
+    carrozza, carr, rijtuig`,
   baggage: `baggage, bag, bags, luggage, baggage allowance, allowance, gepäck, freigepäck
     aufgabegepäck, handgepäck, gepäckstück, gepäckstücke, koffer, bagage, bagages, franchise
     equipaje, maleta, maletas, bagagem, bagagens, mala, malas, bagaglio, bagagli, stiva, ruimbagage
@@ -57,11 +56,13 @@ const STAY_AND_RENTAL_LABELS = {
     propriedade, struttura, alloggio, albergo, accommodatie`,
   address: `address, anschrift, adresse, lage, dirección, ubicación, morada, endereço, localização
     indirizzo, adres`,
-  pickup: `pick up, pickup, picking up, collection, collect, renting from, rental start, abholung, abholen
+  pickup: `pick up, pickup, picking up, collection, collect, renting from, rental start, trip start
+    hire start, start of rental, abholung, abholen
     abholort, abholstation, abholdatum, abholzeit, anmietung, anmietstation, mietbeginn, übernahme
     prise en charge, retrait, recogida, retiro, levantamento, retirada, recolha, ritiro, ophalen
     ophaallocatie, ophaaldatum, ophaaltijd, afhalen`,
-  dropoff: `drop off, dropoff, dropping off, drop it, rental end, rückgabe, rückgabeort, rückgabestation
+  dropoff: `drop off, dropoff, dropping off, drop it, rental end, trip end, hire end, end of rental
+    rückgabe, rückgabeort, rückgabestation
     rückgabedatum, rückgabezeit, abgabe, mietende, restitution, devolución, entrega, devolução
     riconsegna, restituzione, consegna, inleveren, inleverlocatie, inleverdatum, inlevertijd
     terugbrengen`,
@@ -83,14 +84,13 @@ const BOOKING_LABELS = {
     codice di prenotazione, codice prenotazione, numero di prenotazione, numero prenotazione
     conferma, riferimento, boekingsnummer, boekingscode, boekingsreferentie, reserveringsnummer
     reserveringscode, bevestigingsnummer, bevestigingsnr, boekingsnr, reserveringsnr, auftragsnr
-    bevestigingscode, referentie, bokningsreferens
-    bokningsnummer`,
+    bevestigingscode, referentie`,
   booking: `booking, reservation, itinerary, order, trip, buchung, reservierung, auftrag
     buchungsbestätigung, reservierungsbestätigung, bestellnummer, commande, reserva, pedido, compra, reservación, contrat, res nr, res no
     itinerario, prenotazione, ordine, boeking, reservering, boekingsbevestiging, ordernummer
-    bestelnummer, bokning`,
+    bestelnummer`,
   ticket: `ticket, tickets, e ticket, eticket, voucher, ticketnummer, fahrkarte, billet, billete
-    bilhete, biglietto, jízdenka, jízdenka č, bilet`,
+    bilhete, biglietto`,
   traveler: `passenger, passengers, pax, traveler, travelers, traveller, travellers, guest, guests
     driver, renter, occupant, reservation holder, booked by, booked for, prepared for, reserved for, who's going, passagier
     passagiere, fluggast, fluggäste, fahrgast, reisende, reisender, teilnehmer, gast, gäste, gastname, fahrer
@@ -100,7 +100,7 @@ const BOOKING_LABELS = {
     passageiros, viajante, viajantes, hóspede, hóspedes, condutor, motorista, passeggero
     passeggeri, viaggiatore, viaggiatori, ospite, ospiti, conducente, guidatore, intestatario
     passagiers, passagiersnaam, reiziger, reizigers, gasten, hoofdgast, bestuurder
-    hoofdbestuurder, passagierinformationen, passagierdaten, resenärer`,
+    hoofdbestuurder, passagierinformationen, passagierdaten`,
   givenName: 'first name, given name, vorname, prénom, voornaam',
   surname: `last name, surname, family name, nachname, nom de famille, apellido, apellidos, apelido
     sobrenome, cognome, achternaam`,
@@ -116,7 +116,7 @@ const GENERAL_LABELS = {
     estación, aeropuerto, oficina, ruta, trayecto, local, estação, aeroporto, luogo, stazione, sede
     tratta, locatie, luchthaven, traject`,
   // A date or time with one of these labels is not part of the journey.
-  unrelatedTime: `boarding, boards, board by, gate closes, gate closure, gate opens, closes, close
+  unrelatedTime: `boarding, boards, board by, gate closes, gate closure, gate opens, closes, close, counter closes, check in closes, check in opens
     closing, opens, opening, deadline, latest, bag drop, baggage drop, be at, duration, travel time
     journey time, flight time, flying time, total time, layover, stopover, connection time
     waiting time, transfer time, issued, issue, booked on, booking date, of booking, confirmation date, expiration
@@ -159,7 +159,8 @@ const GENERAL_LABELS = {
     voertuig, title, anrede, fee, fees, charge, charges`,
   // Words that may accompany a label without changing what it names.
   filler: `the, your, of, and, s, for, at, on, in, number, no, nr, n, num, code, id, details
-    information, info, summary, scheduled, estimated, local, main, lead, primary, first, last, full
+    information, info, summary, list, liste, lista, elenco, lijst,
+    scheduled, estimated, local, main, lead, primary, first, last, full
     type, travel, journey, schedule, rental, record, included, checked, hold, assigned, selected, reserved
     ihr, ihre, dein, deine, der, des, die, und, am, um, nummer, daten, ortszeit, anreisende, votre
     vos, le, la, les, l, d, et, numéro, détails, prévu, prévue, principal, voyage, tu, su, el, los

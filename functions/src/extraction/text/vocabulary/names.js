@@ -8,7 +8,8 @@ export const STATION_WORDS = `station, central, centrale, centraal, internationa
 export const PLACE_PARTICLES = `de, du, des, la, le, l, d, di, del, della, alle, da, do, dos, aux, sur
   am, an, der, zum, zur, upon, of, the, y`;
 
-export const LODGING_WORDS = `hotel, hotels, hostel, motel, inn, resort, lodge, suites, apartment
+export const LODGING_WORDS = `hotel, hotels, hotell, hotelli, otel,
+  hostel, motel, inn, resort, lodge, suites, apartment
   apartments, aparthotel, guesthouse, guest house, b&b, bed and breakfast, residence, villa, cottage
   cabin, chalet, loft, studio, camping, campground, ryokan, riad, pension, gasthof, gasthaus
   gästehaus, landhotel, parkhotel, berghotel, seehotel, strandhotel, ferienwohnung, ferienhaus
@@ -20,11 +21,13 @@ export const LODGING_WORDS = `hotel, hotels, hostel, motel, inn, resort, lodge, 
 
 /** Phrases that the name of a stay follows. */
 export const STAY_NAME_PREFIXES = `stay at, staying at, stay with, booking at, reservation at
-  confirmed at, booked at, room at, welcome to, choosing, booking with, reservation with, booking for
+  confirmed at, booked at, room at, welcome to, welcoming you to, welcoming you at, welcome you to
+  welcome you at, choosing, booking with, reservation with, booking for
   reservation for, aufenthalt im, aufenthalt in der, buchung im, buchung bei, buchung in der
   reservierung im, reservierung bei, in der unterkunft, willkommen im, séjour à, séjour au
   séjour chez, réservation à, réservation au, réservation chez, à l'établissement, bienvenue à
-  bienvenue au, d'avoir choisi, estancia en, reserva en, confirmada en, por elegir, bienvenido a
+  bienvenue au, d'avoir choisi, estancia en, reserva en, confirmada en, por elegir, esperamos en, attendons à, attendons au, aspettiamo al
+  bienvenido a
   estadia no, estadia na, estadia em, reserva no, reserva na, reserva em, por escolher, soggiorno a
   soggiorno presso, soggiorno al, soggiorno all, prenotazione presso, prenotazione al
   prenotazione all, aver scelto, verblijf in, verblijf bij, boeking bij, reservering bij, welkom bij`;
@@ -37,6 +40,9 @@ export const HOST_PHRASES = `hosted by, entire home, entire place, entire rental
 /** Sellers of other people's rooms: their name is not the name of a stay. */
 export const AGENCY_WORDS = `com, booking, airbnb, expedia, agoda, hrs, trivago, vrbo, hostelworld
   check24, travel, trip, trips, tours, reisen, voyages, viajes, viagens, viaggi, reizen, noreply`;
+
+/** A name with one of these is that of a chain, and not of one of its hotels. */
+export const CHAIN_WORDS = 'hotels, hoteles, hotéis, resorts, hostels, group, rewards';
 
 export const STREET_WORDS = `street, st, road, rd, avenue, ave, av, avda, lane, drive, way, square
   boulevard, blvd, bd, highway, place, rue, quai, chemin, allée, route, calle, carrer, avenida, paseo
@@ -56,7 +62,8 @@ export const NAME_PARTICLES = `van, von, de, der, den, ter, ten, te, zu, da, das
 export const GREETINGS = `moin, servus, grüß gott, guten morgen, guten abend, good morning, good afternoon, kia ora
   grüezi, estimado a, prezado a, caro a, dear, hi, hello, hallo, guten tag, liebe, lieber, sehr geehrter
   sehr geehrte, bonjour, cher, chère, hola, estimado, estimada, olá, caro, cara, oi, prezado, prezada
-  gentile, ciao, buongiorno, beste, geachte, hoi`;
+  gentile, ciao, buongiorno, beste, geachte, hoi, hej, hei, kære, kjære, witaj, dobrý den, kedves
+  tisztelt, sayın, sevgili, merhaba`;
 
 /** Words of sentences, buttons and fares. No name of a person, station or stay contains one. */
 export const SENTENCE_WORDS = `you, your, we, our, us, is, are, was, has, have, been, be, this, that
@@ -65,7 +72,7 @@ export const SENTENCE_WORDS = `you, your, we, our, us, is, are, was, has, have, 
   confirmation, cancelled, canceled, booking, booked, reservation, reserved, details, information
   policy, terms, conditions, price, total, payment, paid, ticket, tickets, fare, class, economy
   business, standard, direct, nonstop, duration, included, free, only, customer, member, team
-  website, online, app, card, carte, karte, tarjeta, cartão, costo, overview, summary, amenities, policies, rules, directions, hosted
+  receipt, manager, regards, sincerely, website, online, app, card, carte, karte, tarjeta, cartão, costo, overview, summary, amenities, policies, rules, directions, hosted
   übersicht,  ticketing, informatie, informationen, informations, información, informações
   informazioni, sie, ihr, ihre, ihren, ihrer, dein, deine, wir, uns, ist, sind, wurde, wird
   hat, bitte, danke, dank, für, mit, nicht, jetzt, hier, bestätigt, bestätigung, storniert, buchung

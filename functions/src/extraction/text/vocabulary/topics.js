@@ -25,7 +25,7 @@ export const TOPICS = {
     nightjet, gare, tgv, inoui, ter, intercités, tren, trenes, avlo, alvia, andén, comboio
     trem, carruagem, alfa pendular, intercidades, treno, treni, carrozza, binario, frecciarossa
     frecciargento, frecciabianca, regionale, centrale, trein, treinreis, treinticket, rijtuig, spoor
-    centraal, intercity, eurocity, sprinter, shinkansen, tåg, tog, vlak, pociąg, juna, ${RAIL_OPERATORS}`,
+    centraal, intercity, eurocity, sprinter, shinkansen, ${RAIL_OPERATORS}`,
   hotel: `hotel, hostel, room, rooms, night, nights, stay, property, accommodation, apartment, host
     guesthouse, resort, campsite, bed, beds, suite, check out, checkout, zimmer, doppelzimmer
     einzelzimmer, nacht, nächte, übernachtung, übernachtungen, unterkunft, aufenthalt
