@@ -1,5 +1,6 @@
 // Finds the travelers of a page that has no list of them, by what stands around a name.
-import { getCellSpan, matchSpans, trimSpan } from '../page/spans.js';
+import { getCellSpan, listTokens, matchSpans, trimSpan } from '../page/spans.js';
+import { countPageTopic } from '../page/topics.js';
 import { matchAirportNames } from './airportIndex.js';
 import { readPersonName, SLASHED_NAME } from './personNames.js';
 
@@ -35,9 +36,13 @@ function listSubjectSpans({ subject }) {
 
 /** Returns the names beside a ticket, a seat or a room, at the top of `page` or in its subject. */
 export function listImpliedNames(page) {
+  // Elsewhere, thirteen digits are more likely a phone number.
+  const isAboutFlights =
+    countPageTopic(page, 'flight') > 0 ||
+    listTokens(page.cells, 'number').some(({ flight }) => flight);
   const nameCells = page.cells
     .filter(isUnlabelledText)
-    .filter((cell) => hasTicketBeside(cell) || isOpeningName(cell));
+    .filter((cell) => (isAboutFlights && hasTicketBeside(cell)) || isOpeningName(cell));
   return [
     ...nameCells.map(getCellSpan),
     ...page.cells.flatMap((cell) => matchSpans(cell, ASSIGNED_NAME)),

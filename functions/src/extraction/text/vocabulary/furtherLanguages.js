@@ -9,7 +9,7 @@ export const FURTHER_LABELS = {
   return: 'hemresa, återresa, hjemrejse, hjemreise, paluumatka, powrót, zpět, visszaút, dönüş',
   flight: 'flyg, flygnummer, flynummer, lento, lotu, rejs, letu, járat, járatszám, uçuş',
   train: 'tåg, tog, juna, pociąg, vlak, vonat',
-  seat: `plats, sittplats, plads, sæde, plass, sete, paikka, istumapaikka, miejsce, miejsca, místo
+  seat: `plats, sittplats, plads, sæde, plass, paikka, istumapaikka, miejsce, miejsca, místo
     sedadlo, sedadla, hely, ülőhely, koltuk`,
   coach: 'vagn, vogn, vaunu, vůz, kocsi',
   checkIn: `incheckning, indtjekning, innsjekking, innsjekk, sisäänkirjautuminen, zameldowanie
