@@ -129,59 +129,59 @@ describe('without a confirmation code', () => {
 describe('a cancellation', () => {
   const emptyRoute = { flightNumber: null, fromIata: null, toIata: null };
   const codeOnly = buildOutbound({ ...emptyRoute, startLocal: null, endLocal: null });
-  const cancel = (booking) => ({ ...booking, isCancelled: true });
+  const markCancelled = (booking) => ({ ...booking, isCancelled: true });
   const listCancelledAt = ({ bookings }) => bookings.map(({ cancelledAt }) => cancelledAt);
 
   test('that names only the code cancels every leg', () => {
     const trip = createTestTrip();
     trip.importMail([buildOutbound(), buildReturn()]);
-    trip.importMail([cancel(codeOnly)], later);
+    trip.importMail([markCancelled(codeOnly)], later);
     expect(listCancelledAt(trip)).toEqual([LATER_MAIL_DATE, LATER_MAIL_DATE]);
   });
 
   test('of one leg leaves the other', () => {
     const trip = createTestTrip();
     trip.importMail([buildOutbound(), buildReturn()]);
-    trip.importMail([cancel(buildReturn())], later);
+    trip.importMail([markCancelled(buildReturn())], later);
     expect(listCancelledAt(trip)).toEqual([null, LATER_MAIL_DATE]);
   });
 
   test('that names only an unknown code creates nothing', () => {
-    expect(createTestTrip().importMail([cancel(codeOnly)])).toEqual([]);
+    expect(createTestTrip().importMail([markCancelled(codeOnly)])).toEqual([]);
   });
 
   test('survives the confirmation being forwarded after it', () => {
     const trip = createTestTrip();
-    trip.importMail([cancel(buildOutbound())], later);
+    trip.importMail([markCancelled(buildOutbound())], later);
     trip.importMail([buildOutbound()]);
     expect(listCancelledAt(trip)).toEqual([LATER_MAIL_DATE]);
   });
 
   test('is lifted by a later rebooking, and stays lifted when forwarded again', () => {
     const trip = createTestTrip();
-    trip.importMail([cancel(buildOutbound())]);
+    trip.importMail([markCancelled(buildOutbound())]);
     trip.importMail([buildOutbound(moveTo('2027-05-04'))], later);
-    trip.importMail([cancel(buildOutbound())]);
+    trip.importMail([markCancelled(buildOutbound())]);
     expect(listCancelledAt(trip)).toEqual([null]);
   });
 
   test('does not cancel a rebooking that was issued after it', () => {
     const trip = createTestTrip();
     trip.importMail([buildOutbound(moveTo('2027-05-04'))], later);
-    trip.importMail([cancel(buildOutbound())]);
+    trip.importMail([markCancelled(buildOutbound())]);
     expect(listCancelledAt(trip)).toEqual([null]);
   });
 
   test('applies to a booking entered by hand after it was issued', () => {
     const trip = createTestTrip([buildOutbound()]);
-    trip.importMail([cancel(codeOnly)]);
+    trip.importMail([markCancelled(codeOnly)]);
     expect(listCancelledAt(trip)).toEqual([ORIGINAL_MAIL_DATE]);
   });
 
   test('from a member who may not edit the booking is refused', () => {
     const trip = createTestTrip();
     trip.importMail([buildOutbound()]);
-    const outcomes = trip.importMail([cancel(codeOnly)], { ...later, userId: 'ben' });
+    const outcomes = trip.importMail([markCancelled(codeOnly)], { ...later, userId: 'ben' });
     expect(outcomes).toMatchObject([{ remark: 'forbidden', booking: { cancelledAt: null } }]);
   });
 });
