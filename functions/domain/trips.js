@@ -26,5 +26,6 @@ export function describeTripCountdown({ startDate }, today) {
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Tomorrow';
   if (dayCount < 60) return `In ${formatCount(dayCount, 'day')}`;
+  if (dayCount >= 730) return `In ${Math.round(dayCount / 365)} years`;
   return `In ${formatCount(Math.round(dayCount / 30.4), 'month')}`;
 }

@@ -40,6 +40,7 @@ test.each([
   ['2027-05-02', 'Tomorrow'],
   ['2027-05-13', 'In 12 days'],
   ['2027-10-01', 'In 5 months'],
+  ['2030-05-01', 'In 3 years'],
 ])('on 1 May, a trip that starts on %s reads "%s"', (startDate, expectedText) => {
   expect(describeTripCountdown({ startDate }, '2027-05-01')).toBe(expectedText);
 });
