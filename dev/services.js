@@ -93,6 +93,8 @@ export function startEmulators({ configFile, extraArguments = [], output }) {
     'emulators:start',
     '--project',
     PROJECT_ID,
+    '--only',
+    'auth,firestore,functions',
     '--config',
     configFile,
     ...extraArguments,
