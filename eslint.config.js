@@ -17,6 +17,10 @@ const VIEWS = {
   group: ['react', 'react-native', 'expo-*', '**/screens/**', '**/components/**', '**/hooks/**'],
   message: 'Stores and services load in plain Node, without React Native.',
 };
+const FULL_ZONE_DATA = {
+  regex: '^moment-timezone$',
+  message: 'This entry adds 700 kB of zone data. Use functions/domain/time.js.',
+};
 const IMPURE = {
   regex: '^(node:|firebase|react|expo|.*/src/)',
   message: 'functions/domain imports no Firebase, React or Node module.',
@@ -25,7 +29,9 @@ const IMPURE = {
 function restrictImports(files, patterns) {
   return {
     files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [TOOLING, FULL_ZONE_DATA, ...patterns] }],
+    },
   };
 }
 

@@ -24,6 +24,11 @@ export function isTimeZone(timeZone) {
   return findZone(timeZone) !== null;
 }
 
+/** Skips Moment's cached guess, since a traveler's phone changes zone while the app runs. */
+export function guessDeviceTimeZone() {
+  return moment.tz.guess(true);
+}
+
 /** Zone names used in one ISO2 country. */
 export function listCountryTimeZones(countryIso2) {
   return moment.tz.zonesForCountry(countryIso2) ?? [];

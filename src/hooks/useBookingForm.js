@@ -1,6 +1,6 @@
-import moment from 'moment-timezone';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { guessDeviceTimeZone } from '../../functions/domain/time.js';
 import { describeDuration, parseFormValues } from '../utils/bookingForm/formContent.js';
 import { toFormValues } from '../utils/bookingForm/formValues.js';
 import { completeFormValues } from '../utils/bookingForm/suggestions.js';
@@ -29,7 +29,7 @@ export function useBookingForm({ booking, defaultValues, unsavedBookings = NO_BO
   const { requestConfirmation } = useFeedback();
   const [device] = useState(() => ({
     today: getDeviceDate(),
-    deviceTimeZone: moment.tz.guess(true),
+    deviceTimeZone: guessDeviceTimeZone(),
   }));
   const context = useMemo(() => {
     const otherBookings = bookings.filter(

@@ -18,7 +18,13 @@ async function readDocument(transaction, reference) {
   return snapshot.exists() ? fromSnapshot(snapshot) : null;
 }
 
-function updateIfNewer(firebase, path, fields) {
+function updateFields(firebase, path, fields) {
+  return commitWrite(firebase, path, (transaction, reference) =>
+    transaction.update(reference, toDocumentData(fields)),
+  );
+}
+
+function compareAndUpdate(firebase, path, fields) {
   return commitWrite(firebase, path, async (transaction, reference) => {
     const stored = await readDocument(transaction, reference);
     if (!stored || stored.deletedAt)
@@ -30,6 +36,14 @@ function updateIfNewer(firebase, path, fields) {
       );
     }
     transaction.update(reference, toDocumentData(fields));
+  });
+}
+
+/** The rules refuse a stale edit, so only a refused one needs the read that finds the reason. */
+function updateIfNewer(firebase, path, fields) {
+  return updateFields(firebase, path, fields).catch((error) => {
+    if (error.code !== 'not-allowed') throw error;
+    return compareAndUpdate(firebase, path, fields);
   });
 }
 
@@ -89,12 +103,6 @@ function setVote(firebase, { tripId, targetId, userId, payload }) {
     payload.hasVoted
       ? transaction.set(reference, { tripId, wishItemId: targetId, userId })
       : transaction.delete(reference),
-  );
-}
-
-function updateFields(firebase, path, fields) {
-  return commitWrite(firebase, path, (transaction, reference) =>
-    transaction.update(reference, toDocumentData(fields)),
   );
 }
 
