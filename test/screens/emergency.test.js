@@ -167,4 +167,5 @@ test('a published correction replaces the bundled numbers until it is withdrawn'
   await findCallButton('police, 0 7 1').finally(() => correction.delete());
 
   expect(await findCallButton('police, 1 1 2')).toBeOnTheScreen();
+  expect(screen.getByText(/^Not verified/)).toBeOnTheScreen();
 });
