@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { getInitialURL } from 'expo-linking';
 import QRCode from 'react-native-qrcode-svg';
@@ -80,7 +80,9 @@ describe('joining', () => {
     await fillField('Six-digit code', await readLatestCode(admin, email));
     await fillField('Your name', 'Eva Example');
     await pressButton('Continue');
-    await Promise.all([pressButton('Join'), pressButton('Join')]);
+    const joinButton = await screen.findByRole('button', { name: 'Join' });
+    fireEvent.press(joinButton);
+    fireEvent.press(joinButton);
     await screen.findByText('You joined “Lisbon”');
 
     await waitUntil(async () => (await listMemberNames(trip)).includes('Eva Example'));
