@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../functions/domain/bookingText.js';
 import { Screen, ScrollBody } from '../components/app/Screen.js';
 import { Icon } from '../components/base/Icon.js';
 import { SectionLabel } from '../components/base/Layout.js';
@@ -17,9 +18,7 @@ function SourceRow({ publisher, attribution, license: { name, url } }) {
     trailing: <Icon name="open-outline" size={18} color={colors.accent} />,
     onPress: () => openWebLink(url),
   };
-  return (
-    <SettingsRow title={publisher} subtitle={lines.filter(Boolean).join(' · ')} {...linkProps} />
-  );
+  return <SettingsRow title={publisher} subtitle={joinFacts(...lines)} {...linkProps} />;
 }
 
 export function DataCreditsScreen() {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../../functions/domain/bookingText.js';
 import { formatTimeAgo } from '../../../functions/domain/format.js';
 import { colors, getTint } from '../../styles/tokens.js';
 import { Card } from '../base/Card.js';
@@ -19,7 +20,7 @@ const READ_GRADIENT = [colors.surface, colors.background];
 /** `missingText` says that the alert's trip or booking is gone. */
 export function AlertCard({ alert, tripName, missingText, now, onPress }) {
   const { kind, title, body, createdAt, readAt } = alert;
-  const caption = [formatTimeAgo(createdAt, now), tripName].filter(Boolean).join(' · ');
+  const caption = joinFacts(formatTimeAgo(createdAt, now), tripName);
   return (
     <Card
       gradient={readAt ? READ_GRADIENT : undefined}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../../functions/domain/bookingText.js';
 import { formatCount } from '../../../functions/domain/text.js';
 import { colors, radii } from '../../styles/tokens.js';
 import { Icon } from '../base/Icon.js';
@@ -19,7 +20,7 @@ export function BoardingPassCard({ view, booking }) {
     <ListRow
       label={`Open ${getPassName(booking).toLowerCase()}`}
       title={getPassName(booking)}
-      subtitle={[holder, 'Works offline'].filter(Boolean).join(' · ')}
+      subtitle={joinFacts(holder, 'Works offline')}
       leading={
         <View style={styles.thumbnail}>
           <Barcode barcode={passes[0].barcode} maxWidth={60} />

@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../../functions/domain/bookingText.js';
 import { formatDateRange } from '../../../functions/domain/format.js';
 import { formatCount } from '../../../functions/domain/text.js';
 import { describeTripCountdown } from '../../../functions/domain/trips.js';
+import { listOpenWarnings } from '../../../functions/domain/warningText.js';
 import { getTripWarnings } from '../../stores/tripViews.js';
 import { colors } from '../../styles/tokens.js';
 import { getDeviceDate } from '../../utils/clock.js';
@@ -16,7 +18,7 @@ import { getTripColors, TripCover } from './TripCover.js';
 /** Counted on the phone once the bookings are there, so that it includes pending edits. */
 function countOpenWarnings(view) {
   if (!view.hasLoaded('bookings')) return view.trip.warningCount;
-  return getTripWarnings(view).filter(({ dismissed }) => !dismissed).length;
+  return listOpenWarnings(getTripWarnings(view)).length;
 }
 
 function TripStatusChip({ view }) {
@@ -70,7 +72,7 @@ export function PastTripRow({ view, now, onPress }) {
       icon="map"
       iconColor={getTripColors(trip).solid}
       title={trip.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(...facts)}
       onPress={onPress}
     />
   );
